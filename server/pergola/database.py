@@ -1,0 +1,85 @@
+"""The engine, the declarative base and the per-request transaction."""
+
+import enum
+from collections.abc import AsyncIterator, Iterable
+from datetime import datetime
+from decimal import Decimal
+from typing import Annotated, Any, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, Request
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    Numeric,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    literal,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from pergola.config import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+
+ValueT = TypeVar("ValueT")
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "%(table_name)s_pkey",
+            "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+            "uq": "%(table_name)s_%(column_0_N_name)s_key",
+            "ix": "%(table_name)s_%(column_0_N_name)s_idx",
+            "ck": "%(table_name)s_%(constraint_name)s_check",
+        }
+    )
+    type_annotation_map: dict[Any, Any] = {  # noqa: RUF012
+        str: Text(),
+        datetime: DateTime(timezone=True),
+        Decimal: Numeric(15, 3),
+        list[UUID]: ARRAY(Uuid()),
+        enum.Enum: Enum(enum.Enum, values_callable=lambda members: [m.value for m in members]),
+    }
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={
+            # asyncpg parses the URL itself, so libpq options such as sslmode work.
+            "dsn": settings.database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            # JIT compilation costs the analytics queries more time than it saves.
+            "server_settings": {"jit": "off"},
+        },
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        # Statement parameters hold guest details, which must stay out of logged exceptions.
+        hide_parameters=True,
+    )
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Open the request's transaction: committed on success, rolled back on any exception."""
+    async with request.app.state.session_factory.begin() as session:
+        yield session
+
+
+# The "function" scope commits before the response is sent, so a failed commit is never a 200.
+SessionDependency = Annotated[AsyncSession, Depends(get_session, scope="function")]
+
+
+def match_any(column: SQLColumnExpression[ValueT], values: Iterable[ValueT]) -> ColumnElement[bool]:
+    """Build `column = ANY(values)`: unlike IN, one statement and one parameter for any count."""
+    return column == any_(literal(list(values), ARRAY(column.label(None).type)))

@@ -1,0 +1,17 @@
+from sqlalchemy import Column, Date, Integer, Numeric, Table, Uuid, column, table
+
+from pergola.database import Base
+
+# Every supported date. Joining it lets a date filter on `daily_stats` reach the service periods.
+calendar_dates = Table("calendar_dates", Base.metadata, Column("date", Date, primary_key=True))
+
+# A view, defined in the migrations, with one row per property and date.
+daily_stats = table(
+    "daily_stats",
+    column("property_id", Uuid),
+    column("date", Date),
+    column("units_available", Integer),
+    column("nights_sold", Integer),
+    column("room_revenue", Numeric),
+    column("nights_blocked", Integer),
+)
