@@ -21,7 +21,12 @@ from sqlalchemy import (
     literal,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
 from sqlalchemy.orm import DeclarativeBase
 
 from pergola.config import DatabaseSettings
@@ -30,6 +35,7 @@ CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 
 ValueT = TypeVar("ValueT")
+SessionFactory = async_sessionmaker[AsyncSession]
 
 
 class Base(DeclarativeBase):
@@ -78,6 +84,15 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
 
 # The "function" scope commits before the response is sent, so a failed commit is never a 200.
 SessionDependency = Annotated[AsyncSession, Depends(get_session, scope="function")]
+
+
+async def get_session_factory(request: Request) -> SessionFactory:
+    session_factory: SessionFactory = request.app.state.session_factory
+    return session_factory
+
+
+# For a request that must commit before it fails, or before it waits for something slow.
+SessionFactoryDependency = Annotated[SessionFactory, Depends(get_session_factory)]
 
 
 def match_any(column: SQLColumnExpression[ValueT], values: Iterable[ValueT]) -> ColumnElement[bool]:

@@ -8,8 +8,10 @@ import time_machine
 from dev.databases import create_temporary_database
 from pergola.config import Settings
 from pergola.main import create_app
+from pergola.scheduler import JobContext
 from tests.accounts import Accounts
 from tests.factories import create_property, create_unit
+from tests.mailers import RecordingMailer
 
 NOW = datetime(2027, 3, 10, 12, tzinfo=UTC)
 
@@ -27,9 +29,20 @@ def settings(database_url):
 
 @pytest.fixture(scope="session")
 async def app(settings):
-    app = create_app(settings)
+    app = create_app(settings, mailer=RecordingMailer(), jobs=())
     async with app.router.lifespan_context(app):
         yield app
+
+
+@pytest.fixture
+def mailer(app):
+    app.state.mailer = RecordingMailer()
+    return app.state.mailer
+
+
+@pytest.fixture
+def job_context(app, mailer):
+    return JobContext(app.state.session_factory, mailer)
 
 
 @pytest.fixture

@@ -1,0 +1,3 @@
+from pergola.scheduler import Job
+
+JOBS: tuple[Job, ...] = ()
