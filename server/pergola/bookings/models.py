@@ -52,6 +52,17 @@ class Booking(Base):
         UniqueConstraint("org_id", "reference"),
         Index(None, "org_id", "check_in", "id"),
         Index(None, "property_id", "check_in", "id"),
+        # `check_out` lets the front desk skip ended stays without reading their rows.
+        Index(None, "org_id", "status", "check_in", "id", "check_out"),
+        Index(
+            None,
+            "org_id",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            # Every search scans the whole pending list, whose default limit is 4096 kB.
+            postgresql_with={"gin_pending_list_limit": 128},
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -78,6 +89,10 @@ class Booking(Base):
     cancellation_reason: Mapped[CancellationReason | None]
     checked_in_at: Mapped[datetime | None]
     checked_out_at: Mapped[datetime | None]
+    # Set while the latest event is a transition.
+    undoable_until: Mapped[datetime | None]
+    # The result of `search_text.build_search_text`.
+    search_text: Mapped[str]
     version: Mapped[int] = mapped_column(default=1)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     updated_at: Mapped[datetime] = mapped_column(default=get_now)
