@@ -9,13 +9,10 @@ from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.database import match_any
-from pergola.dates import MAX_DATE, ONE_DAY, DateRange, merge_ranges
+from pergola.dates import ONE_DAY, DateRange, merge_ranges
 from pergola.inventory.models import UnitNight, UnitServicePeriod
 from pergola.inventory.totals import recompute_totals
 from pergola.properties.models import Property, Unit
-
-# The `end_date` of a period that is still open.
-OPEN_END_DATE = MAX_DATE + ONE_DAY
 
 
 async def load_service_periods(

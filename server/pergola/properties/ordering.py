@@ -1,0 +1,11 @@
+import re
+
+from anyascii import anyascii
+
+NUMBER_PATTERN = re.compile(r"([0-9]+)")
+
+
+def get_natural_sort_key(name: str) -> tuple[list[str | int], str]:
+    """Order "Room 2" before "Room 10", ignoring case and accents."""
+    parts = NUMBER_PATTERN.split(anyascii(name).lower())
+    return [int(part) if index % 2 else part for index, part in enumerate(parts)], name
