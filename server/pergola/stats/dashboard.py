@@ -1,0 +1,80 @@
+from collections.abc import Sequence
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pergola.access import Caller
+from pergola.bookings.models import Booking, BookingStatus
+from pergola.dates import DateRange
+from pergola.inventory.models import UnitNight
+from pergola.stats.metrics import (
+    DailyTotals,
+    Totals,
+    build_range_metrics,
+    compare_with_previous_year,
+    format_metrics,
+    sum_range,
+)
+from pergola.stats.periods import (
+    Period,
+    get_day_range,
+    get_elapsed_range,
+    get_month_range,
+    get_period_range,
+    get_previous_year_range,
+    split_into_days,
+    split_into_weeks,
+)
+from pergola.stats.schemas import Metrics, Stats, TrendPoint
+from pergola.stats.totals import execute_query, load_daily_totals, match_scope_and_dates
+
+# A correlated subquery keeps the plan at one primary key lookup per night.
+NIGHT_STATUS = select(Booking.status).where(Booking.id == UnitNight.booking_id).scalar_subquery()
+COMPLETED_REVENUE_QUERY = select(func.coalesce(func.sum(UnitNight.room_revenue), Decimal(0))).where(
+    match_scope_and_dates(UnitNight.property_id, UnitNight.date),
+    NIGHT_STATUS == BookingStatus.COMPLETED,
+)
+
+
+async def load_stats(
+    session: AsyncSession, *, caller: Caller, property_ids: Sequence[UUID], period: Period
+) -> Stats:
+    today, precision = caller.today, caller.currency_precision
+    dates = get_period_range(period, today)
+    elapsed_dates = get_elapsed_range(dates, today)
+    month_to_date = get_elapsed_range(get_month_range(today), today)
+    daily_totals = await load_daily_totals(
+        session, property_ids, dates, month_to_date, get_previous_year_range(elapsed_dates)
+    )
+    tonight = await load_accrued_totals(session, property_ids, daily_totals, get_day_range(today))
+
+    is_weekly = period == Period.THIS_YEAR
+    intervals = split_into_weeks(dates) if is_weekly else split_into_days(dates)
+    return Stats(
+        today=today,
+        currency=caller.currency,
+        tonight=Metrics(**format_metrics(tonight, precision)),
+        month_to_date=build_range_metrics(
+            sum_range(daily_totals, month_to_date), month_to_date, precision
+        ),
+        period=build_range_metrics(sum_range(daily_totals, dates), dates, precision),
+        trend_interval="week" if is_weekly else "day",
+        trend=[build_trend_point(daily_totals, interval, precision) for interval in intervals],
+        **dict(compare_with_previous_year(daily_totals, elapsed_dates, precision)),
+    )
+
+
+async def load_accrued_totals(
+    session: AsyncSession, property_ids: Sequence[UUID], daily_totals: DailyTotals, dates: DateRange
+) -> Totals:
+    """Return the totals of `dates` without the revenue of guests who have checked out."""
+    totals = sum_range(daily_totals, dates)
+    result = await execute_query(session, COMPLETED_REVENUE_QUERY, property_ids, dates)
+    return totals._replace(room_revenue=totals.room_revenue - result.scalar_one())
+
+
+def build_trend_point(daily_totals: DailyTotals, dates: DateRange, precision: int) -> TrendPoint:
+    metrics = format_metrics(sum_range(daily_totals, dates), precision)
+    return TrendPoint(date=dates.start, end_date=dates.end, **metrics)

@@ -1,0 +1,107 @@
+"""Reads `Totals` from the `daily_stats` view, by date or by property."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Result,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pergola.bookings.models import COUNTED_STATUSES, Booking
+from pergola.dates import DateRange, merge_ranges
+from pergola.properties.models import Property
+from pergola.stats.metrics import DailyTotals, Totals
+from pergola.stats.models import daily_stats
+
+ANY_PROPERTY_IN_SCOPE = any_(bindparam("property_ids", type_=ARRAY(Uuid())))
+IS_COUNTED = Booking.status.in_(COUNTED_STATUSES)
+
+
+class PropertyTotals(NamedTuple):
+    property_id: UUID
+    name: str
+    totals: Totals
+
+
+def match_scope_and_dates(
+    property_id: SQLColumnExpression[UUID], day: SQLColumnExpression[Any]
+) -> ColumnElement[bool]:
+    """Build the filter whose parameters `execute_query` supplies."""
+    return and_(
+        property_id == ANY_PROPERTY_IN_SCOPE, day >= bindparam("start"), day < bindparam("end")
+    )
+
+
+async def execute_query(
+    session: AsyncSession,
+    query: Executable,
+    property_ids: Sequence[UUID],
+    dates: DateRange,
+    **parameters: object,
+) -> Result[*tuple[Any, ...]]:
+    connection = await session.connection()
+    return await connection.execute(
+        query, {"property_ids": property_ids, **dates._asdict(), **parameters}
+    )
+
+
+STAT_SUMS = select(
+    *(
+        func.sum(daily_stats.c[name]).label(name)
+        for name in ("room_revenue", "nights_sold", "units_available", "nights_blocked")
+    )
+).where(match_scope_and_dates(daily_stats.c.property_id, daily_stats.c.date))
+
+SUMS_BY_DATE = STAT_SUMS.add_columns(daily_stats.c.date).group_by(daily_stats.c.date).subquery()
+GBV_BY_DATE = (
+    select(Booking.check_in, func.sum(Booking.room_revenue).label("gbv"))
+    .where(match_scope_and_dates(Booking.property_id, Booking.check_in), IS_COUNTED)
+    .group_by(Booking.check_in)
+    .subquery()
+)
+DAILY_TOTALS_QUERY = select(
+    SUMS_BY_DATE, func.coalesce(GBV_BY_DATE.c.gbv, Decimal(0))
+).outerjoin_from(SUMS_BY_DATE, GBV_BY_DATE, GBV_BY_DATE.c.check_in == SUMS_BY_DATE.c.date)
+
+SUMS_BY_PROPERTY = (
+    STAT_SUMS.add_columns(daily_stats.c.property_id).group_by(daily_stats.c.property_id).subquery()
+)
+PROPERTY_TOTALS_QUERY = (
+    select(SUMS_BY_PROPERTY, Property.name)
+    .join_from(SUMS_BY_PROPERTY, Property, Property.id == SUMS_BY_PROPERTY.c.property_id)
+    .where(Property.id == ANY_PROPERTY_IN_SCOPE)
+    .order_by(SUMS_BY_PROPERTY.c.room_revenue.desc(), Property.name, Property.id)
+)
+
+
+async def load_daily_totals(
+    session: AsyncSession, property_ids: Sequence[UUID], *ranges: DateRange
+) -> DailyTotals:
+    """Return the totals of each date in `ranges` on which a unit was in service."""
+    daily_totals = {}
+    for dates in merge_ranges(ranges):
+        result = await execute_query(session, DAILY_TOTALS_QUERY, property_ids, dates)
+        for revenue, sold, available, blocked, day, gbv in result.all():
+            daily_totals[day] = Totals(revenue, sold, available, blocked, gbv)
+    return daily_totals
+
+
+async def load_property_totals(
+    session: AsyncSession, property_ids: Sequence[UUID], dates: DateRange
+) -> list[PropertyTotals]:
+    """Return the properties in service during `dates`, highest revenue first, without GBV."""
+    result = await execute_query(session, PROPERTY_TOTALS_QUERY, property_ids, dates)
+    return [PropertyTotals(property_id, name, Totals(*sums)) for *sums, property_id, name in result]
