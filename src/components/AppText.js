@@ -1,0 +1,27 @@
+import { Text } from 'react-native';
+
+import { colors } from '../styles/colors';
+import { fontFamilies, textVariants } from '../styles/typography';
+
+const MAX_FONT_SCALE = 1.6;
+
+/** `variant` is a key of `textVariants`, `tone` a key of `colors` and `weight` a key of `fontFamilies`. */
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  weight,
+  tabular = false,
+  align,
+  style,
+  ...textProps
+}) {
+  const { weight: defaultWeight, ...metrics } = textVariants[variant];
+  const textStyle = {
+    ...metrics,
+    color: colors[tone],
+    fontFamily: fontFamilies[weight ?? defaultWeight],
+    ...(align && { textAlign: align }),
+    ...(tabular && { fontVariant: ['tabular-nums'] }),
+  };
+  return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps} />;
+}

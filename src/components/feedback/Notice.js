@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { getToneColors } from '../../styles/tones';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { TextLink } from '../TextLink';
+
+export function Notice({ message, tone = 'error', icon, actionLabel, onAction, className = '' }) {
+  const isError = tone === 'error';
+  return (
+    <View
+      className={`flex-row items-center gap-2.5 rounded-control px-3 ${className}`}
+      style={{ backgroundColor: getToneColors(tone).background }}
+    >
+      <Icon name={icon ?? (isError ? 'alert-circle-outline' : 'information-circle-outline')} tone={tone} />
+      <AppText
+        role={isError ? 'alert' : undefined}
+        aria-live="polite"
+        variant="secondary"
+        tone={tone}
+        className="flex-1 py-2.5"
+      >
+        {message}
+      </AppText>
+      {actionLabel ? <TextLink label={actionLabel} tone={tone} onPress={onAction} /> : null}
+    </View>
+  );
+}

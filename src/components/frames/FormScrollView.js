@@ -1,0 +1,41 @@
+import { useEffect, useRef } from 'react';
+import { Keyboard, ScrollView, TextInput } from 'react-native';
+
+// Leaves room under the focused input for its hint or error.
+const INPUT_MARGIN = 40;
+
+/** A scroll view that keeps the focused input visible when the keyboard reduces its height. */
+export function FormScrollView(scrollViewProps) {
+  const scrollViewRef = useRef(null);
+  const scrollOffset = useRef(0);
+
+  useEffect(() => {
+    function revealFocusedInput() {
+      const input = TextInput.State.currentlyFocusedInput();
+      scrollViewRef.current
+        ?.getNativeScrollRef()
+        ?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
+          input?.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
+            const overflow = inputTop + inputHeight + INPUT_MARGIN - (viewportTop + viewportHeight);
+            if (overflow > 0) scrollViewRef.current?.scrollTo({ y: scrollOffset.current + overflow });
+          });
+        });
+    }
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
+    return () => subscription.remove();
+  }, []);
+
+  function recordScrollOffset(event) {
+    scrollOffset.current = event.nativeEvent.contentOffset.y;
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      onScroll={recordScrollOffset}
+      scrollEventThrottle={32}
+      {...scrollViewProps}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { joinDetails, matchesSearch } from '../../utils/text';
+import { AppText } from '../AppText';
+import { SearchField } from '../forms/SearchField';
+import { BottomSheet } from './BottomSheet';
+import { SheetRow } from './SheetRow';
+
+const MAX_OPTION_COUNT_WITHOUT_SEARCH = 12;
+
+function OptionList({ options, value, onSelect, searchable, emptyMessage }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matchingOptions = query
+    ? options.filter((option) => matchesSearch(joinDetails([option.label, option.description]), query))
+    : options;
+
+  function renderOption({ item: option }) {
+    return (
+      <SheetRow
+        label={option.label}
+        description={option.description}
+        icon={option.icon}
+        disabled={option.disabled}
+        selected={option.value === value}
+        onPress={() => onSelect(option.value)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {searchable ? <SearchField value={query} onChangeText={setQuery} className="mx-4 mb-2" /> : null}
+      <FlatList
+        role="radiogroup"
+        data={matchingOptions}
+        keyExtractor={(option) => String(option.value)}
+        renderItem={renderOption}
+        initialNumToRender={16}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <AppText tone="mutedText" align="center" className="px-4 py-8">
+            {query ? t('search.noMatches') : emptyMessage}
+          </AppText>
+        }
+      />
+    </>
+  );
+}
+
+export function OptionSheet({
+  options,
+  value,
+  onSelect,
+  onClose,
+  searchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH,
+  emptyMessage,
+  ...sheetProps
+}) {
+  function selectOption(optionValue) {
+    onClose();
+    onSelect(optionValue);
+  }
+
+  // A searchable sheet has a fixed height, so that it does not move while the results change.
+  return (
+    <BottomSheet scrollable={false} fullHeight={searchable} onClose={onClose} {...sheetProps}>
+      <OptionList
+        options={options}
+        value={value}
+        onSelect={selectOption}
+        searchable={searchable}
+        emptyMessage={emptyMessage}
+      />
+    </BottomSheet>
+  );
+}
