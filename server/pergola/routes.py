@@ -13,6 +13,7 @@ from pergola.imports import router as imports
 from pergola.members import router as members
 from pergola.orgs import router as orgs
 from pergola.properties import router as properties
+from pergola.statements import router as statements
 from pergola.stats import router as stats
 
 ROUTERS = (
@@ -28,6 +29,7 @@ ROUTERS = (
     events.router,
     imports.router,
     exports.router,
+    statements.router,
 )
 
 

@@ -23,6 +23,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller
 from pergola.bookings.models import Booking
+from pergola.bookings.validation import MAX_NIGHT_COUNT
 from pergola.dates import DateRange
 from pergola.inventory.models import UnitServicePeriod
 from pergola.money import format_amount
@@ -37,7 +38,6 @@ from pergola.stats.totals import (
 )
 
 PACE_DAY_COUNTS = (30, 60, 90)
-MAX_STAY_NIGHTS = 365
 
 AS_OF = bindparam("as_of", type_=Date())
 STAY_NIGHTS = type_coerce(Booking.check_out - Booking.check_in, Integer)
@@ -117,7 +117,7 @@ async def load_booked_totals(
         session,
         PREVIOUS_PACE_QUERY,
         property_ids,
-        DateRange(as_of - timedelta(days=MAX_STAY_NIGHTS), max(window_ends.values())),
+        DateRange(as_of - timedelta(days=MAX_NIGHT_COUNT), max(window_ends.values())),
         as_of=as_of,
         minor_unit_factor=10**precision,
         **{f"end_{count}": end for count, end in window_ends.items()},
