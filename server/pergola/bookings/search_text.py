@@ -7,6 +7,8 @@ from anyascii import anyascii
 PHONE_QUERY_PATTERN = re.compile(r"\+?[0-9 ().-]+")
 # "(0)" is the national prefix in a number written as +44 (0)7400 123456.
 PHONE_PUNCTUATION_PATTERN = re.compile(r"\(0\)|[^0-9]")
+# Ends the guest's name and phone, so that a search for guests can leave out the references.
+GUEST_TEXT_TERMINATOR = "\n"
 
 
 def normalize_text(text: str) -> str:
@@ -17,8 +19,9 @@ def normalize_text(text: str) -> str:
 def build_search_text(
     *, guest_name: str, guest_phone: str | None, reference: str, external_reference: str | None
 ) -> str:
-    values = (guest_name, guest_phone, reference, external_reference)
-    return normalize_text(" ".join(value for value in values if value))
+    guest_text = f"{guest_name} {guest_phone or ''}"
+    reference_text = f"{reference} {external_reference or ''}"
+    return normalize_text(guest_text + GUEST_TEXT_TERMINATOR + reference_text)
 
 
 def parse_search_query(search_query: str) -> list[list[str]]:
