@@ -18,6 +18,8 @@ export function AppText({
   const { weight: defaultWeight, ...metrics } = textVariants[variant];
   const textStyle = {
     ...metrics,
+    // Lets a long word break inside a row instead of widening it.
+    minWidth: 0,
     color: colors[tone],
     fontFamily: fontFamilies[weight ?? defaultWeight],
     ...(align && { textAlign: align }),

@@ -35,7 +35,7 @@ export function Button({
 }) {
   const isDisabled = disabled || Boolean(disabledReason);
   const { classes, tone } = APPEARANCES[isDisabled ? 'disabled' : variant];
-  const sizeClasses = compact ? 'min-h-11' : 'min-h-[50px]';
+  const sizeClasses = compact ? 'min-h-11 px-3' : 'min-h-[50px] px-4';
 
   return (
     <View className={`max-w-full ${className}`}>
@@ -46,7 +46,7 @@ export function Button({
         aria-busy={loading}
         disabled={isDisabled || loading}
         onPress={onPress}
-        className={`flex-row items-center justify-center gap-1.5 rounded-control border px-4 py-2 ${sizeClasses} ${classes}`}
+        className={`flex-row items-center justify-center gap-1.5 rounded-control border py-2 ${sizeClasses} ${classes}`}
       >
         {loading ? <ActivityIndicator size="small" color={colors[tone]} aria-hidden /> : null}
         {icon && !loading ? <Icon name={icon} size={18} tone={tone} /> : null}

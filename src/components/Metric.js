@@ -7,11 +7,11 @@ import { Icon } from './Icon';
 
 const DELTA_ICONS = { up: 'caret-up', down: 'caret-down', flat: 'remove' };
 const VALUE_VARIANTS = {
-  large: ['amount', 'bandTitle', 'heading', 'cardTitle'],
-  regular: ['screenTitle', 'cardTitle', 'body', 'caption'],
+  large: ['amount', 'bandTitle', 'heading', 'cardTitle', 'body'],
+  regular: ['screenTitle', 'cardTitle', 'body', 'caption', 'micro'],
 };
 // A value longer than each of these lengths takes the next smaller variant.
-const VALUE_LENGTH_THRESHOLDS = { regular: [11, 14, 17], narrow: [9, 11, 14] };
+const VALUE_LENGTH_THRESHOLDS = { regular: [11, 14, 17, 20], narrow: [8, 11, 13, 15] };
 
 function MetricDelta({ text, direction, isFavorable = direction === 'up' }) {
   const changeTone = isFavorable ? 'positive' : 'danger';

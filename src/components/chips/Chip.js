@@ -34,7 +34,7 @@ export function Chip({
       {...stateProps}
     >
       <View
-        className={`min-h-9 items-center justify-center rounded-full border ${compact ? 'px-1.5' : 'px-3.5'} ${classes}`}
+        className={`min-h-9 items-center justify-center rounded-full border ${compact ? 'px-1' : 'px-3.5'} ${classes}`}
       >
         <AppText variant="label" tone={tone} numberOfLines={1}>
           {label}

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
 export function ScreenHeader({ title, onBack, onClose, headerRight, controls, onBand = false }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [regularVariant, narrowVariant] = onBand ? ['bandTitle', 'screenTitle'] : ['screenTitle', 'heading'];
+  const titleVariant = useIsNarrowScreen() ? narrowVariant : regularVariant;
   const colorClasses = onBand ? 'bg-brand' : 'border-b border-border bg-surface';
 
   return (
@@ -23,7 +26,7 @@ export function ScreenHeader({ title, onBack, onClose, headerRight, controls, on
         ) : null}
         <AppText
           role="heading"
-          variant={onBand ? 'bandTitle' : 'screenTitle'}
+          variant={titleVariant}
           tone={onBand ? 'surface' : 'text'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Modal, Platform, Pressable } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '../feedback/toast';
@@ -58,7 +58,12 @@ export function AppModal({ visible, label, onClose, onDismissed, children }) {
         style={{ flex: 1, pointerEvents: visible ? 'auto' : 'none' }}
         onAccessibilityEscape={onClose}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-backdrop" />
+        {/* The backdrop is not a Pressable, which would take the dialog's initial focus. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          className="absolute inset-0 bg-backdrop"
+        />
         {children}
         {visible ? <ToastHost /> : null}
       </GestureHandlerRootView>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate, formatDateRange } from '../../utils/dateFormats';
 import { countNights, MIN_DATE } from '../../utils/dates';
+import { playSelectionHaptic } from '../../utils/haptics';
 import { joinDetails } from '../../utils/text';
 import { Button } from '../Button';
 import { DayCell } from '../calendar/DayCell';
@@ -34,7 +35,6 @@ export function DateRangeSheet({
   maxNightCount = 365,
   isNightUnavailable = () => false,
   onMonthChange,
-  onSelectDate,
   onConfirm,
   onClose,
   ...sheetProps
@@ -45,7 +45,7 @@ export function DateRangeSheet({
   const constraints = { minDate, maxNightCount, isNightUnavailable };
 
   function selectDate(date) {
-    onSelectDate?.(date);
+    playSelectionHaptic();
     setDraftRange(getNextRange(range, date, constraints) ?? range);
   }
 
