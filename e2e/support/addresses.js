@@ -1,0 +1,9 @@
+// Set both variables to run the browser tests of several clones at once.
+const { E2E_API_PORT: API_PORT = '8001', PREVIEW_PORT = '8081' } = process.env;
+
+module.exports = {
+  API_PORT,
+  API_URL: `http://127.0.0.1:${API_PORT}`,
+  PREVIEW_PORT,
+  PREVIEW_URL: `http://localhost:${PREVIEW_PORT}`,
+};

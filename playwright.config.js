@@ -1,0 +1,3 @@
+const { createConfig } = require('./e2e/support/createConfig');
+
+module.exports = createConfig({ testDir: 'e2e', testIgnore: 'screenshots/**', serverFlags: '--no-demo-data' });

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { AppText, Button, Notice, SignInIllustration } from '../components';
+import { selectSessionStatus } from '../features/session/sessionSlice';
+import { signIn } from '../features/session/sessionThunks';
+
+export function SignInScreen() {
+  const { t } = useTranslation('session');
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const hasExpired = useSelector(selectSessionStatus) === 'expired';
+  const isNetworkConnected = useSelector((state) => state.connectivity.isNetworkConnected);
+  const [isSigningIn, setIsSigningIn] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  async function handleSignIn() {
+    setIsSigningIn(true);
+    setHasFailed(false);
+    await dispatch(signIn()).catch(() => setHasFailed(true));
+    setIsSigningIn(false);
+  }
+
+  return (
+    <ScrollView className="bg-surface" contentContainerClassName="grow" bounces={false}>
+      <View className="min-h-56 grow-[3]">
+        <SignInIllustration />
+      </View>
+      <View className="grow gap-3 px-6 pt-8" style={{ paddingBottom: Math.max(insets.bottom, 24) }}>
+        <AppText role="heading" variant="display">
+          {t('signIn.title')}
+        </AppText>
+        <AppText variant="cardTitle" weight="regular" tone="secondaryText" className="mb-6 grow">
+          {t('signIn.tagline')}
+        </AppText>
+        {hasFailed ? <Notice message={t('signIn.failed')} /> : null}
+        {hasExpired && !hasFailed ? <Notice tone="pending" message={t('signIn.expired')} /> : null}
+        <Button
+          icon="mail-outline"
+          label={t('signIn.action')}
+          loading={isSigningIn}
+          disabledReason={isNetworkConnected ? undefined : t('signIn.offline')}
+          onPress={handleSignIn}
+        />
+        <AppText variant="caption" tone="mutedText" align="center">
+          {t('signIn.note')}
+        </AppText>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,25 @@
+import { fetch } from 'expo/fetch';
+import Constants from 'expo-constants';
+
+import { browserSheet } from './browserSheet';
+import { clipboard } from './clipboard';
+import { dialer } from './dialer';
+import { files } from './files';
+import { createNetwork } from './network';
+import { tokenStorage } from './tokenStorage';
+
+/** @typedef {ReturnType<typeof createDeviceServices>} Services */
+
+export function createDeviceServices() {
+  const { apiUrl } = Constants.expoConfig.extra;
+  return {
+    apiUrl,
+    browserSheet,
+    clipboard,
+    dialer,
+    files,
+    network: createNetwork(apiUrl),
+    streamingFetch: fetch,
+    tokenStorage,
+  };
+}
