@@ -1,3 +1,7 @@
 const { createConfig } = require('./e2e/support/createConfig');
 
-module.exports = createConfig({ testDir: 'e2e', testIgnore: 'screenshots/**', serverFlags: '--no-demo-data' });
+module.exports = createConfig({
+  testDir: 'e2e',
+  testIgnore: 'screenshots/**',
+  serverFlags: '--no-demo-data',
+});

@@ -6,7 +6,9 @@ const { lanNetworkSync } = require('lan-network');
 const { getPreviewEnvironment } = require('./previewEnvironment');
 
 const POLL_INTERVAL_MS = 250;
-const { API_PORT = '8000', PREVIEW_PORT = '8081', LAN_HOST = lanNetworkSync().address } = process.env;
+const API_PORT = process.env.API_PORT ?? '8000';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8081';
+const LAN_HOST = process.env.LAN_HOST ?? lanNetworkSync().address;
 const serverModule = process.argv[2];
 
 const environment = {

@@ -13,11 +13,24 @@ export function createOrganisation(values) {
 }
 
 export function createMembership({ org = createOrganisation(), ...values } = {}) {
-  return { id: `member-${org.id}`, org, role: 'owner', property_ids: [], monthly_statement: false, ...values };
+  return {
+    id: `member-${org.id}`,
+    org,
+    role: 'owner',
+    property_ids: [],
+    monthly_statement: false,
+    ...values,
+  };
 }
 
 export function createUser(values) {
-  return { id: 'user-1', email: 'ines@example.com', name: 'Inês Costa', memberships: [createMembership()], ...values };
+  return {
+    id: 'user-1',
+    email: 'ines@example.com',
+    name: 'Inês Costa',
+    memberships: [createMembership()],
+    ...values,
+  };
 }
 
 export function createProperty({ id = 'property-1', ...values } = {}) {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 
 import { baseApi } from '../src/api/baseApi';
 import { AppProviders } from '../src/app/AppProviders';
@@ -12,6 +12,8 @@ import { createMembership, createProperty, createUser } from './factories';
 import { installFakeApi } from './fakeApi';
 import { createFakeServices } from './fakeServices';
 
+const REQUEST_ROUND_COUNT = 5;
+
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
 const stores = [];
@@ -19,20 +21,28 @@ const stores = [];
 beforeEach(() => jest.useFakeTimers());
 
 afterEach(async () => {
-  await screen.unmount();
   stores.splice(0).forEach((store) => store.dispatch(baseApi.util.resetApiState()));
   jest.clearAllTimers();
   jest.useRealTimers();
   await AsyncStorage.clear();
 });
 
-/** Advances the fake timers, and lets the requests and renders that follow finish. */
-export function advanceTime(milliseconds = 100) {
+export function advanceTime(milliseconds) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
+/** Lets requests finish and render, including those that each render starts in turn. */
+export async function flushRequests() {
+  for (let round = 0; round < REQUEST_ROUND_COUNT; round += 1) await advanceTime(50);
+}
+
 /** Creates a store whose API is fake. GET /me and GET /properties have default responses. */
-export function createTestContext({ user = createUser(), properties = [createProperty()], routes, services } = {}) {
+export function createTestContext({
+  user = createUser(),
+  properties = [createProperty()],
+  routes,
+  services,
+} = {}) {
   const api = installFakeApi({ 'GET /me': user, 'GET /properties': { items: properties }, ...routes });
   const fakeServices = createFakeServices(services);
   const store = createStore(fakeServices);
@@ -66,6 +76,6 @@ export async function renderScreen(Screen, { params, membership = createMembersh
       </NavigationContainer>
     </AppProviders>,
   );
-  await advanceTime();
+  await flushRequests();
   return { api, navigation, services, store };
 }

@@ -1,7 +1,7 @@
 const { createConfig } = require('../support/createConfig');
 
-const { SCREENSHOT_WIDTH = '390' } = process.env;
+const width = Number(process.env.SCREENSHOT_WIDTH ?? 390);
 
 module.exports = createConfig({
-  use: { viewport: { width: Number(SCREENSHOT_WIDTH), height: 844 }, deviceScaleFactor: 2 },
+  use: { viewport: { width, height: 844 }, deviceScaleFactor: 2 },
 });

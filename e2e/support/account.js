@@ -67,7 +67,9 @@ class Account {
     const property = await this.request('POST', '/properties', { ...defaults, ...values });
     const units = [];
     for (const name of unitNames) {
-      units.push(await this.request('POST', '/units', { property_id: property.id, name, max_guests: maxGuests }));
+      units.push(
+        await this.request('POST', '/units', { property_id: property.id, name, max_guests: maxGuests }),
+      );
     }
     return { ...property, units };
   }

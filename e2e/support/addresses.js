@@ -1,5 +1,6 @@
 // Set both variables to run the browser tests of several clones at once.
-const { E2E_API_PORT: API_PORT = '8001', PREVIEW_PORT = '8081' } = process.env;
+const API_PORT = process.env.E2E_API_PORT ?? '8001';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8081';
 
 module.exports = {
   API_PORT,

@@ -41,7 +41,9 @@ function createConfig({ serverFlags = '', use, ...overrides }) {
       timezoneId: 'America/Los_Angeles',
       actionTimeout: 15_000,
       screenshot: 'only-on-failure',
-      launchOptions: { executablePath: CHROMIUM_PATHS.find((candidate) => candidate && existsSync(candidate)) },
+      launchOptions: {
+        executablePath: CHROMIUM_PATHS.find((candidate) => candidate && existsSync(candidate)),
+      },
       ...use,
     },
     webServer: [

@@ -21,7 +21,6 @@ function collectConsoleProblems(context, problems) {
 
 const test = baseTest.extend({
   /** The owner of a new organisation that has no properties. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring pattern.
   owner: async ({}, use) => {
     const owner = await Account.signIn();
     await owner.createOrganisation();
@@ -37,7 +36,10 @@ const test = baseTest.extend({
     const problems = [];
 
     await use(async (account, { apiUrl = API_URL, beforeLoad, ...contextOptions } = {}) => {
-      const context = await browser.newContext({ storageState: createStorageState(account), ...contextOptions });
+      const context = await browser.newContext({
+        storageState: createStorageState(account),
+        ...contextOptions,
+      });
       contexts.push(context);
       collectConsoleProblems(context, problems);
       await context.addInitScript((url) => (window.previewApiUrl = url), apiUrl);

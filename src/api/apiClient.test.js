@@ -5,7 +5,8 @@ import { createApiClient } from './apiClient';
 const NEW_TOKENS = { access_token: 'access-2', refresh_token: 'refresh-2' };
 const UNAUTHORISED = respondWithError(401, { code: 'invalid_token' });
 
-const requireNewToken = ({ headers }) => (headers.Authorization === 'Bearer access-2' ? 'stats' : UNAUTHORISED);
+const requireNewToken = ({ headers }) =>
+  headers.Authorization === 'Bearer access-2' ? 'stats' : UNAUTHORISED;
 
 async function createClient(routes) {
   const api = installFakeApi({ 'GET /stats': requireNewToken, 'POST /auth/refresh': NEW_TOKENS, ...routes });
@@ -64,7 +65,9 @@ test('a retry keeps its organisation after the user switches to another', async 
 });
 
 test('a refused refresh ends the session', async () => {
-  const { apiClient, onSessionExpired, tokenStorage } = await createClient({ 'POST /auth/refresh': UNAUTHORISED });
+  const { apiClient, onSessionExpired, tokenStorage } = await createClient({
+    'POST /auth/refresh': UNAUTHORISED,
+  });
   await expect(apiClient.get('/stats')).rejects.toThrow();
   expect(onSessionExpired).toHaveBeenCalledTimes(1);
   expect(await tokenStorage.load()).toBeNull();

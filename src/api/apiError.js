@@ -19,9 +19,11 @@ const GATEWAY_STATUSES = [502, 504];
 /** @returns {ApiError} */
 export function toApiError(error) {
   const { message, response } = error;
-  if (!isAxiosError(error) || error.code === 'ERR_CANCELED') return { status: null, code: 'unknown', message };
+  if (!isAxiosError(error) || error.code === 'ERR_CANCELED')
+    return { status: null, code: 'unknown', message };
   if (TIMEOUT_CODES.includes(error.code)) return { status: null, code: 'timeout', message };
-  if (!response || GATEWAY_STATUSES.includes(response.status)) return { status: null, code: 'network', message };
+  if (!response || GATEWAY_STATUSES.includes(response.status))
+    return { status: null, code: 'network', message };
   const body = response.data?.code ? response.data : { code: 'unknown', message };
   return { ...body, status: response.status };
 }

@@ -40,5 +40,6 @@ export function setFormErrors(form, error) {
   fieldErrors.forEach(([field, code], index) =>
     form.setError(field, { type: code, message: getFieldMessage(field, code) }, { shouldFocus: index === 0 }),
   );
-  if (fieldErrors.length === 0) form.setError('root.server', { type: error.code, message: getErrorMessage(error) });
+  if (fieldErrors.length === 0)
+    form.setError('root.server', { type: error.code, message: getErrorMessage(error) });
 }

@@ -53,7 +53,11 @@ export function addPersistenceListeners(startListening) {
       if (!selectIsSignedIn(getState())) return AsyncStorage.removeItem(OFFLINE_CACHE_KEY);
       await delay(WRITE_DELAY_MS);
       const { session, offlineCache: entries } = getState();
-      return writeItem(OFFLINE_CACHE_KEY, { user: session.user, organisationId: session.organisationId, entries });
+      return writeItem(OFFLINE_CACHE_KEY, {
+        user: session.user,
+        organisationId: session.organisationId,
+        entries,
+      });
     },
   });
 }

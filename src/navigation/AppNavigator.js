@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useRef } from 'react';
 import { useSelector } from 'react-redux';
 
-import { useDraft } from '../features/drafts/useDraft';
+import { useRestoredDraft, useSaveDraftOnExpiry } from '../features/drafts/draftHooks';
 import { selectIsSignedIn, selectMembershipId, selectUser } from '../features/session/sessionSlice';
 import { AccountLoadingScreen } from '../screens/AccountLoadingScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
@@ -47,7 +47,8 @@ function selectGateRoute(state) {
 function RestorableContainer({ draftKey, children }) {
   const containerRef = useRef(null);
   const stateRef = useRef(undefined);
-  const initialState = useDraft(`navigation/${draftKey}`, () => stateRef.current);
+  const initialState = useRestoredDraft(draftKey);
+  useSaveDraftOnExpiry(draftKey, () => stateRef.current);
 
   function recordState() {
     stateRef.current = containerRef.current.getRootState();

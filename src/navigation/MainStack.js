@@ -25,29 +25,31 @@ const Stack = createNativeStackNavigator();
 
 /** The screens of an open organisation. */
 export function MainStack() {
-const isOwner = useIsOwner();
-return (
-<Stack.Navigator screenOptions={{ headerShown: false }}>
-<Stack.Screen name={ROUTES.mainTabs} component={MainTabs} />
-<Stack.Screen name={ROUTES.bookingOverview} component={BookingOverviewScreen} />
-<Stack.Screen name={ROUTES.bookingEditor} component={BookingEditorScreen} />
-<Stack.Screen name={ROUTES.bookingMove} component={BookingMoveScreen} />
-<Stack.Screen name={ROUTES.revenueHistory} component={RevenueHistoryScreen} />
-<Stack.Screen name={ROUTES.revenueDay} component={RevenueDayScreen} />
-<Stack.Screen name={ROUTES.performance} component={PerformanceScreen} />
-<Stack.Screen name={ROUTES.profile} component={ProfileEditorScreen} />
-<Stack.Screen name={ROUTES.organisationEditor} component={OrganisationEditorScreen} />
-<Stack.Screen name={ROUTES.organisationCreate} component={OrganisationCreateScreen} />
-<Stack.Screen name={ROUTES.deleteAccount} component={DeleteAccountScreen} />
-<Stack.Screen name={ROUTES.export} component={ExportScreen} />
-{isOwner && (<Stack.Group>
-<Stack.Screen name={ROUTES.properties} component={PropertiesScreen} />
-<Stack.Screen name={ROUTES.propertyEditor} component={PropertyEditorScreen} />
-<Stack.Screen name={ROUTES.unitEditor} component={UnitEditorScreen} />
-<Stack.Screen name={ROUTES.team} component={TeamScreen} />
-<Stack.Screen name={ROUTES.memberEditor} component={MemberEditorScreen} />
-<Stack.Screen name={ROUTES.import} component={ImportScreen} />
-</Stack.Group>)}
-</Stack.Navigator>
-);
+  const isOwner = useIsOwner();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name={ROUTES.mainTabs} component={MainTabs} />
+      <Stack.Screen name={ROUTES.bookingOverview} component={BookingOverviewScreen} />
+      <Stack.Screen name={ROUTES.bookingEditor} component={BookingEditorScreen} />
+      <Stack.Screen name={ROUTES.bookingMove} component={BookingMoveScreen} />
+      <Stack.Screen name={ROUTES.revenueHistory} component={RevenueHistoryScreen} />
+      <Stack.Screen name={ROUTES.revenueDay} component={RevenueDayScreen} />
+      <Stack.Screen name={ROUTES.performance} component={PerformanceScreen} />
+      <Stack.Screen name={ROUTES.profile} component={ProfileEditorScreen} />
+      <Stack.Screen name={ROUTES.organisationEditor} component={OrganisationEditorScreen} />
+      <Stack.Screen name={ROUTES.organisationCreate} component={OrganisationCreateScreen} />
+      <Stack.Screen name={ROUTES.deleteAccount} component={DeleteAccountScreen} />
+      <Stack.Screen name={ROUTES.export} component={ExportScreen} />
+      {isOwner && (
+        <Stack.Group>
+          <Stack.Screen name={ROUTES.properties} component={PropertiesScreen} />
+          <Stack.Screen name={ROUTES.propertyEditor} component={PropertyEditorScreen} />
+          <Stack.Screen name={ROUTES.unitEditor} component={UnitEditorScreen} />
+          <Stack.Screen name={ROUTES.team} component={TeamScreen} />
+          <Stack.Screen name={ROUTES.memberEditor} component={MemberEditorScreen} />
+          <Stack.Screen name={ROUTES.import} component={ImportScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
 }

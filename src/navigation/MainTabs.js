@@ -26,10 +26,19 @@ const getTone = (isFocused) => (isFocused ? 'action' : 'mutedText');
 function createTabOptions(icon, title) {
   return {
     title,
-    tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} size={23} tone={getTone(focused)} />,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} size={23} tone={getTone(focused)} />
+    ),
     // As in the system's tab bars, labels keep their size: five larger ones do not fit.
     tabBarLabel: ({ focused }) => (
-      <AppText variant="micro" weight="semibold" tone={getTone(focused)} allowFontScaling={false} numberOfLines={1} className="-mx-1">
+      <AppText
+        variant="micro"
+        weight="semibold"
+        tone={getTone(focused)}
+        allowFontScaling={false}
+        numberOfLines={1}
+        className="-mx-1"
+      >
         {title}
       </AppText>
     ),
@@ -48,7 +57,12 @@ export function MainTabs() {
       }}
     >
       {TABS.map(({ name, component, icon }) => (
-        <Tab.Screen key={name} name={name} component={component} options={createTabOptions(icon, t(`tabs.${name}`))} />
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={createTabOptions(icon, t(`tabs.${name}`))}
+        />
       ))}
     </Tab.Navigator>
   );

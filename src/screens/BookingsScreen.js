@@ -5,7 +5,7 @@ import { ScopeSwitcher } from '../features/scope/ScopeSwitcher';
 
 export function BookingsScreen() {
   return (
-    <TabScreen title="Bookings" headerRight={<ScopeSwitcher  />} banner={<OfflineBanner />}>
+    <TabScreen title="Bookings" headerRight={<ScopeSwitcher />} banner={<OfflineBanner />}>
       <ScopeGate />
     </TabScreen>
   );

@@ -5,7 +5,7 @@ import { ScopeSwitcher } from '../features/scope/ScopeSwitcher';
 
 export function CalendarScreen() {
   return (
-    <TabScreen title="Calendar" headerRight={<ScopeSwitcher  />} banner={<OfflineBanner />}>
+    <TabScreen title="Calendar" headerRight={<ScopeSwitcher />} banner={<OfflineBanner />}>
       <ScopeGate />
     </TabScreen>
   );

@@ -5,7 +5,7 @@ import { ScopeSwitcher } from '../features/scope/ScopeSwitcher';
 
 export function FrontDeskScreen() {
   return (
-    <TabScreen title="Front desk" headerRight={<ScopeSwitcher  />} banner={<OfflineBanner />}>
+    <TabScreen title="Front desk" headerRight={<ScopeSwitcher />} banner={<OfflineBanner />}>
       <ScopeGate />
     </TabScreen>
   );

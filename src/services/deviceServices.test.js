@@ -76,7 +76,10 @@ describe('dialer', () => {
 describe('network', () => {
   test("probes the server's health route", async () => {
     const [[configuration]] = NetInfo.configure.mock.calls;
-    expect(configuration).toMatchObject({ reachabilityUrl: 'https://api.example.com/health', reachabilityMethod: 'GET' });
+    expect(configuration).toMatchObject({
+      reachabilityUrl: 'https://api.example.com/health',
+      reachabilityMethod: 'GET',
+    });
     expect(await configuration.reachabilityTest({ status: 200 })).toBe(true);
   });
 

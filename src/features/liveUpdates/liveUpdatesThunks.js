@@ -31,7 +31,8 @@ export function startPolling() {
   return (dispatch, getState) => {
     const timer = setInterval(() => {
       const membership = selectMembership(getState());
-      if (!membership || !selectIsLive(getState()) || hasMidnightPassed(membership.org)) dispatch(refetchAll());
+      if (!membership || !selectIsLive(getState()) || hasMidnightPassed(membership.org))
+        dispatch(refetchAll());
     }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   };

@@ -16,7 +16,10 @@ export function useLiveUpdates() {
   const organisationId = useSelector((state) => selectMembership(state)?.org.id);
   const isNetworkConnected = useSelector((state) => state.connectivity.isNetworkConnected);
   // The "inactive" state of iOS is brief, as under Control Centre, and counts as the foreground.
-  const isForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  const isForeground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
   const isActive = isForeground && isNetworkConnected;
   const wasActiveRef = useRef(isActive);
 

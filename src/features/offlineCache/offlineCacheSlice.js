@@ -8,7 +8,9 @@ export const MAX_ENTRY_COUNT = 60;
 
 function evictOldest(entries) {
   let totalLength = 0;
-  return entries.slice(0, MAX_ENTRY_COUNT).filter(({ length }) => (totalLength += length) <= MAX_CACHE_LENGTH);
+  return entries
+    .slice(0, MAX_ENTRY_COUNT)
+    .filter(({ length }) => (totalLength += length) <= MAX_CACHE_LENGTH);
 }
 
 /**
@@ -21,7 +23,9 @@ export const offlineCacheSlice = createSlice({
   reducers: {
     responseCached(entries, { payload: { membershipId, key, data, updatedAt } }) {
       const entry = { membershipId, key, data, updatedAt, length: JSON.stringify(data).length };
-      const otherEntries = entries.filter((other) => other.membershipId !== membershipId || other.key !== key);
+      const otherEntries = entries.filter(
+        (other) => other.membershipId !== membershipId || other.key !== key,
+      );
       return entry.length > MAX_CACHE_LENGTH ? otherEntries : evictOldest([entry, ...otherEntries]);
     },
     membershipCacheCleared: (entries, { payload: membershipId }) =>

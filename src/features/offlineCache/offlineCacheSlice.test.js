@@ -1,7 +1,8 @@
 import { sessionExpired, signedOut } from '../session/sessionSlice';
 import { MAX_CACHE_LENGTH, MAX_ENTRY_COUNT, offlineCacheSlice, responseCached } from './offlineCacheSlice';
 
-const cacheResponse = (key, data = 'data') => responseCached({ membershipId: 'member-1', key, data, updatedAt: 1 });
+const cacheResponse = (key, data = 'data') =>
+  responseCached({ membershipId: 'member-1', key, data, updatedAt: 1 });
 const reduceToKeys = (actions) => actions.reduce(offlineCacheSlice.reducer, []).map(({ key }) => key);
 
 test('a newer response replaces the one under its key', () => {

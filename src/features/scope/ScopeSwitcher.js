@@ -22,7 +22,10 @@ export function ScopeSwitcher({ onBand = false }) {
   const propertyOptions = properties.map(({ id, name, locality, units }) => ({
     value: id,
     label: name,
-    description: joinDetails([locality, t('common:unitCount', { count: units.filter(({ active }) => active).length })]),
+    description: joinDetails([
+      locality,
+      t('common:unitCount', { count: units.filter(({ active }) => active).length }),
+    ]),
     icon: 'business-outline',
   }));
 

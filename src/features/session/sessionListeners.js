@@ -26,7 +26,10 @@ function handleAccessChanges({ payload: user }, { dispatch, getOriginalState }) 
   if (user.memberships.some(({ id }) => id === openMembership.id)) {
     dispatch(refetchAll());
   } else {
-    displayToast({ type: 'info', message: i18n.t('session:accessRemoved', { name: openMembership.org.name }) });
+    displayToast({
+      type: 'info',
+      message: i18n.t('session:accessRemoved', { name: openMembership.org.name }),
+    });
   }
 }
 

@@ -19,7 +19,12 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     sessionRestored(state, { payload: { isSignedIn, user = null, organisationId = null } }) {
-      return { status: isSignedIn ? 'signedIn' : 'signedOut', user, userId: user?.id ?? null, organisationId };
+      return {
+        status: isSignedIn ? 'signedIn' : 'signedOut',
+        user,
+        userId: user?.id ?? null,
+        organisationId,
+      };
     },
     signedIn(state) {
       state.status = 'signedIn';

@@ -12,7 +12,8 @@ export function signIn() {
     if (!redirectUrl) return;
 
     const { searchParams } = new URL(redirectUrl);
-    if (searchParams.get('state') !== state) throw new Error('state of the redirect differs from the request');
+    if (searchParams.get('state') !== state)
+      throw new Error('state of the redirect differs from the request');
     await tokenManager.exchangeCode({ code: searchParams.get('code'), codeVerifier });
     dispatch(signedIn());
   };
