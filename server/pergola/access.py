@@ -5,7 +5,7 @@ from datetime import date
 from typing import Annotated, Literal
 from uuid import UUID
 
-from fastapi import Depends, Header, Query
+from fastapi import Depends, Header, Query, Request
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -36,6 +36,12 @@ MEMBERSHIP_QUERY = (
     )
     .join(Organisation, Organisation.id == Member.org_id)
     .where(Member.user_subject == bindparam("user_subject"), Member.org_id == bindparam("org_id"))
+)
+
+# A currency change or a deletion locks the organisation FOR UPDATE. It thus waits for the writes
+# in progress, and later writes wait for it, so none is validated against an outdated currency.
+WRITER_MEMBERSHIP_QUERY = MEMBERSHIP_QUERY.with_for_update(
+    of=Organisation, read=True, key_share=True
 )
 
 
@@ -81,9 +87,12 @@ class Caller:
         return [scope]
 
 
-async def load_caller(session: AsyncSession, *, user_subject: str, org_id: UUID) -> Caller:
+async def load_caller(
+    session: AsyncSession, *, user_subject: str, org_id: UUID, is_writer: bool = False
+) -> Caller:
     result = await session.execute(
-        MEMBERSHIP_QUERY, {"user_subject": user_subject, "org_id": org_id}
+        WRITER_MEMBERSHIP_QUERY if is_writer else MEMBERSHIP_QUERY,
+        {"user_subject": user_subject, "org_id": org_id},
     )
     membership = result.one_or_none()
     if membership is None:
@@ -108,9 +117,14 @@ async def load_caller(session: AsyncSession, *, user_subject: str, org_id: UUID)
 
 
 async def get_caller(
-    session: SessionDependency, user_subject: UserSubject, x_org_id: Annotated[UUID, Header()]
+    request: Request,
+    session: SessionDependency,
+    user_subject: UserSubject,
+    x_org_id: Annotated[UUID, Header()],
 ) -> Caller:
-    return await load_caller(session, user_subject=user_subject, org_id=x_org_id)
+    return await load_caller(
+        session, user_subject=user_subject, org_id=x_org_id, is_writer=request.method != "GET"
+    )
 
 
 CallerDependency = Annotated[Caller, Depends(get_caller)]

@@ -1,9 +1,15 @@
+import re
 from typing import Annotated, Literal
 
+from fastapi import Depends, Request
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
+MIN_SECRET_KEY_DISTINCT_CHARACTER_COUNT = 10
+PLACEHOLDER_PATTERN = re.compile(
+    r"change.?(me|this)|replace.?(me|this)|placeholder|example|insecure|your.?secret", re.IGNORECASE
+)
 
 
 class DatabaseSettings(BaseSettings):
@@ -12,7 +18,8 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
-    database_pool_size: int = Field(default=10, ge=1)
+    # Each running job holds one connection for its lock, and needs another for its work.
+    database_pool_size: int = Field(default=10, ge=4)
 
 
 class Settings(DatabaseSettings):
@@ -29,7 +36,24 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     mail_from: str = "Pergola <no-reply@localhost>"
 
+    @field_validator("secret_key")
+    @classmethod
+    def refuse_weak_secret(cls, value: SecretStr) -> SecretStr:
+        secret = value.get_secret_value()
+        is_repetitive = len(set(secret)) < MIN_SECRET_KEY_DISTINCT_CHARACTER_COUNT
+        if is_repetitive or PLACEHOLDER_PATTERN.search(secret):
+            raise ValueError("SECRET_KEY must be random; generate one with `openssl rand -hex 32`")
+        return value
+
     @field_validator("allowed_redirect_uris", mode="before")
     @classmethod
     def split_comma_separated(cls, value: object) -> object:
         return [uri.strip() for uri in value.split(",")] if isinstance(value, str) else value
+
+
+async def get_settings(request: Request) -> Settings:
+    settings: Settings = request.app.state.settings
+    return settings
+
+
+SettingsDependency = Annotated[Settings, Depends(get_settings)]

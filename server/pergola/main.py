@@ -6,26 +6,39 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from pergola.auth.policy import SignInPolicy
 from pergola.config import Settings
 from pergola.database import create_engine
 from pergola.error_handlers import register_error_handlers
+from pergola.events.broker import Broker
+from pergola.events.listener import run_listener
 from pergola.jobs import JOBS
+from pergola.logs import install_log_filters
 from pergola.mail import Mailer, SmtpMailer
+from pergola.middleware import register_middleware
 from pergola.routes import create_api
 from pergola.scheduler import Job, JobContext, run_scheduler
 
 
-def create_app(
-    settings: Settings | None = None, *, mailer: Mailer | None = None, jobs: Iterable[Job] = JOBS
+def create_app() -> FastAPI:
+    install_log_filters()
+    settings = Settings()
+    return build_app(settings, mailer=SmtpMailer(settings), sign_in_policy=SignInPolicy())
+
+
+def build_app(
+    settings: Settings, *, mailer: Mailer, sign_in_policy: SignInPolicy, jobs: Iterable[Job] = JOBS
 ) -> FastAPI:
-    settings = settings or Settings()
-    mailer = mailer or SmtpMailer(settings)
     engine = create_engine(settings)
     session_factory = async_sessionmaker(engine, expire_on_commit=False)
+    broker = Broker()
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
-        async with run_scheduler(jobs, JobContext(session_factory, mailer)):
+        async with (
+            run_listener(settings.database_url, broker),
+            run_scheduler(jobs, JobContext(session_factory, mailer)),
+        ):
             yield
         await engine.dispose()
 
@@ -33,5 +46,8 @@ def create_app(
     app.state.settings = settings
     app.state.session_factory = session_factory
     app.state.mailer = mailer
+    app.state.sign_in_policy = sign_in_policy
+    app.state.broker = broker
     register_error_handlers(app)
+    register_middleware(app)
     return app

@@ -7,6 +7,7 @@ import pergola.inventory.models
 import pergola.members.models
 import pergola.orgs.models
 import pergola.properties.models
+import pergola.rate_limits.models
 import pergola.stats.models  # noqa: F401
 from pergola.database import Base
 

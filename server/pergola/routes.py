@@ -1,4 +1,5 @@
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from starlette.types import Lifespan
 
 from pergola import health
@@ -10,6 +11,8 @@ from pergola.errors import ErrorBody
 from pergola.events import router as events
 from pergola.exports import router as exports
 from pergola.imports import router as imports
+from pergola.lookups import router as lookups
+from pergola.me import router as me
 from pergola.members import router as members
 from pergola.orgs import router as orgs
 from pergola.properties import router as properties
@@ -19,6 +22,8 @@ from pergola.stats import router as stats
 ROUTERS = (
     health.router,
     auth.router,
+    me.router,
+    lookups.router,
     orgs.router,
     members.router,
     properties.router,
@@ -46,4 +51,5 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/auth/assets", StaticFiles(packages=[("pergola.auth", "assets")]))
     return app

@@ -6,8 +6,9 @@ import pytest
 import time_machine
 
 from dev.databases import create_temporary_database
+from pergola.auth.policy import SignInPolicy
 from pergola.config import Settings
-from pergola.main import create_app
+from pergola.main import build_app
 from pergola.scheduler import JobContext
 from tests.accounts import Accounts
 from tests.factories import create_property, create_unit
@@ -29,7 +30,7 @@ def settings(database_url):
 
 @pytest.fixture(scope="session")
 async def app(settings):
-    app = create_app(settings, mailer=RecordingMailer(), jobs=())
+    app = build_app(settings, mailer=RecordingMailer(), sign_in_policy=SignInPolicy(), jobs=())
     async with app.router.lifespan_context(app):
         yield app
 

@@ -1,5 +1,5 @@
-from datetime import timedelta
-from typing import Annotated
+from datetime import UTC, datetime, timedelta
+from typing import Annotated, Any
 
 import jwt
 from fastapi import Depends, Request
@@ -12,7 +12,9 @@ from pergola.errors import UnauthorizedError
 ALGORITHM = "HS256"
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 
-bearer_scheme = HTTPBearer(auto_error=False)
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -24,16 +26,15 @@ def create_access_token(user_subject: str, settings: Settings) -> str:
     return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
-async def get_user_subject(
-    request: Request,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> str:
+def decode_access_token(
+    credentials: HTTPAuthorizationCredentials | None, settings: Settings
+) -> dict[str, Any]:
     if credentials is None:
         raise UnauthorizedError("token_missing", "the Authorization header has no bearer token")
     try:
-        claims = jwt.decode(
+        return jwt.decode(
             credentials.credentials,
-            load_signing_key(request.app.state.settings),
+            load_signing_key(settings),
             algorithms=[ALGORITHM],
             options={"require": ["sub", "exp"]},
         )
@@ -41,7 +42,16 @@ async def get_user_subject(
         raise UnauthorizedError(
             "token_invalid", "the access token is invalid or expired"
         ) from error
-    return str(claims["sub"])
+
+
+async def get_user_subject(request: Request, credentials: BearerCredentials) -> str:
+    return str(decode_access_token(credentials, request.app.state.settings)["sub"])
+
+
+async def get_token_expiry(request: Request, credentials: BearerCredentials) -> datetime:
+    claims = decode_access_token(credentials, request.app.state.settings)
+    return datetime.fromtimestamp(claims["exp"], UTC)
 
 
 UserSubject = Annotated[str, Depends(get_user_subject)]
+TokenExpiry = Annotated[datetime, Depends(get_token_expiry)]

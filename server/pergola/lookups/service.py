@@ -1,0 +1,64 @@
+"""The lists behind the app's pickers, in English. Hermes has no `Intl.DisplayNames`."""
+
+from functools import cache
+from importlib.resources import files
+from zoneinfo import ZoneInfo
+
+import phonenumbers
+from anyascii import anyascii
+from babel import Locale
+from babel.numbers import get_currency_name, get_currency_symbol
+
+from pergola.dates import get_now
+from pergola.lookups.schemas import Country, Currency, Timezone
+from pergola.money import CURRENCY_PRECISIONS
+
+ENGLISH = Locale("en")
+
+
+@cache
+def list_currencies() -> list[Currency]:
+    return [
+        Currency(
+            code=code,
+            name=get_currency_name(code, locale=ENGLISH),
+            symbol=get_currency_symbol(code, locale=ENGLISH),
+            precision=precision,
+        )
+        for code, precision in sorted(CURRENCY_PRECISIONS.items())
+    ]
+
+
+@cache
+def list_countries() -> list[Country]:
+    countries = (
+        Country(
+            code=code,
+            name=ENGLISH.territories[code],
+            calling_code=phonenumbers.country_code_for_region(code),
+        )
+        for code in phonenumbers.SUPPORTED_REGIONS
+    )
+    return sorted(countries, key=lambda country: anyascii(country.name))
+
+
+@cache
+def load_zone_countries() -> dict[ZoneInfo, str]:
+    """Map each current zone, without legacy aliases, to its country's name."""
+    lines = files("tzdata.zoneinfo").joinpath("zone.tab").read_text("utf-8").splitlines()
+    rows = (line.split("\t") for line in lines if not line.startswith("#"))
+    zone_countries = {ZoneInfo(name): ENGLISH.territories[code] for code, _, name, *_ in rows}
+    return {ZoneInfo("UTC"): "", **zone_countries}
+
+
+def list_timezones() -> list[Timezone]:
+    now = get_now()
+    timezones = (
+        Timezone(
+            name=zone.key,
+            country_name=country_name,
+            utc_offset=now.astimezone(zone).isoformat()[-len("+00:00") :],
+        )
+        for zone, country_name in load_zone_countries().items()
+    )
+    return sorted(timezones, key=lambda timezone: timezone.name)
