@@ -1,8 +1,18 @@
+const { SIGN_IN_CODE } = require('./account');
 const { API_URL } = require('./addresses');
+
+/** Signs in from the sign-in screen, through the server's own page. */
+async function signInThroughPopup(page, email) {
+  const button = page.getByRole('button', { name: 'Sign in with email' });
+  const [popup] = await Promise.all([page.waitForEvent('popup'), button.click()]);
+  await popup.getByLabel('Email address').fill(email);
+  await popup.getByRole('button', { name: 'Send code' }).click();
+  await popup.getByLabel('6-digit code').fill(SIGN_IN_CODE);
+}
 
 /** Opens one of the five tabs by its label. */
 function openTab(page, name) {
-  return page.getByRole('link', { name, exact: true }).click();
+  return page.getByRole('tab', { name, exact: true }).click();
 }
 
 /** The scope switcher of the visible tab. */
@@ -24,4 +34,11 @@ function reconnectServer(page) {
   return page.unroute(`${API_URL}/**`);
 }
 
-module.exports = { disconnectServer, getScopeSwitcher, openTab, reconnectServer, selectScope };
+module.exports = {
+  disconnectServer,
+  getScopeSwitcher,
+  openTab,
+  reconnectServer,
+  selectScope,
+  signInThroughPopup,
+};

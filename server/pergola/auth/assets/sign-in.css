@@ -11,14 +11,19 @@
   --error-background: #fee2e2;
 }
 
-* { box-sizing: border-box; }
+* {
+  box-sizing: border-box;
+}
 
 body {
   margin: 0;
   padding-bottom: 24px;
   background: var(--page-background);
   color: var(--text);
-  font: 1rem/1.45 Inter, system-ui, sans-serif;
+  font:
+    1rem/1.45 Inter,
+    system-ui,
+    sans-serif;
 }
 
 header {
@@ -43,10 +48,27 @@ main {
   box-shadow: 0 2px 12px rgb(17 24 39 / 8%);
 }
 
-h1 { margin: 0; font-size: 1.375rem; letter-spacing: -0.02em; }
-p { margin: 6px 0 0; color: var(--muted-text); font-size: 0.9375rem; }
-strong { color: var(--text); font-weight: 600; overflow-wrap: anywhere; }
-label { display: block; margin: 20px 0 6px; font-size: 0.875rem; font-weight: 600; }
+h1 {
+  margin: 0;
+  font-size: 1.375rem;
+  letter-spacing: -0.02em;
+}
+p {
+  margin: 6px 0 0;
+  color: var(--muted-text);
+  font-size: 0.9375rem;
+}
+strong {
+  color: var(--text);
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
+label {
+  display: block;
+  margin: 20px 0 6px;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
 
 input {
   width: 100%;
@@ -58,8 +80,13 @@ input {
   font: inherit;
 }
 
-input:focus { border-color: var(--action); outline: 3px solid var(--action-tint); }
-input[aria-invalid='true'] { border-color: var(--error); }
+input:focus {
+  border-color: var(--action);
+  outline: 3px solid var(--action-tint);
+}
+input[aria-invalid='true'] {
+  border-color: var(--error);
+}
 
 #code {
   min-height: 58px;
@@ -71,7 +98,9 @@ input[aria-invalid='true'] { border-color: var(--error); }
   text-indent: 0.35em;
 }
 
-#code::placeholder { color: var(--input-border); }
+#code::placeholder {
+  color: var(--input-border);
+}
 
 .error:not(:empty) {
   margin-top: 10px;
@@ -108,7 +137,11 @@ button {
   text-decoration: none;
 }
 
-button:active, .primary:active, button:disabled { opacity: 0.65; }
+button:active,
+.primary:active,
+button:disabled {
+  opacity: 0.65;
+}
 
 .links {
   display: flex;
