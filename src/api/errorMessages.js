@@ -1,3 +1,5 @@
+import { get } from 'react-hook-form';
+
 import { i18n } from '../locales/i18n';
 import { formatDateRange } from '../utils/dateFormats';
 
@@ -36,7 +38,9 @@ export function getErrorMessage({ code, status, fields, conflict }) {
  * @param {import('./apiError').ApiError} error
  */
 export function setFormErrors(form, error) {
-  const fieldErrors = Object.entries(error.fields ?? {}).filter(([field]) => field in form.getValues());
+  const fieldErrors = Object.entries(error.fields ?? {}).filter(
+    ([field]) => get(form.getValues(), field) !== undefined,
+  );
   fieldErrors.forEach(([field, code], index) =>
     form.setError(field, { type: code, message: getFieldMessage(field, code) }, { shouldFocus: index === 0 }),
   );

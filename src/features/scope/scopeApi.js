@@ -11,7 +11,11 @@ const { useListPropertiesQuery } = baseApi.injectEndpoints({
   }),
 });
 
-/** `currentData` lists the member's properties with their units, archived ones included. */
+/**
+ * The member's properties with their units, archived ones included.
+ *
+ * @returns {{ currentData?: import('../../api/baseApi').Schemas['PropertyResponse'][] }}
+ */
 export function usePropertiesQuery() {
   return useOfflineCache('properties', useListPropertiesQuery());
 }

@@ -4,14 +4,19 @@ import { useSelector } from 'react-redux';
 import { formatMoney } from '../../utils/money';
 import { selectMembership, selectUser } from './sessionSlice';
 
+/** @typedef {import('../../api/baseApi').Schemas} Schemas */
+
+/** @returns {Schemas['Profile']} */
 export function useUser() {
   return useSelector(selectUser);
 }
 
+/** @returns {Schemas['Membership']} */
 export function useMembership() {
   return useSelector(selectMembership);
 }
 
+/** @returns {Schemas['OrgRead']} */
 export function useOrganisation() {
   return useMembership().org;
 }

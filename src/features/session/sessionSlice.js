@@ -3,7 +3,7 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 const initialState = {
   /** @type {'restoring' | 'signedIn' | 'signedOut' | 'expired'} */
   status: 'restoring',
-  /** The latest response of GET /me. */
+  /** @type {import('../../api/baseApi').Schemas['Profile'] | null} The latest response of GET /me. */
   user: null,
   /** Outlives an expired session, so that the same user returns to the same organisation. */
   userId: null,
