@@ -2,7 +2,7 @@ const { disconnectServer, getScopeSwitcher, openTab, selectScope } = require('./
 const { expect, test } = require('./support/fixtures');
 
 function createProperties(owner, names) {
-  return Promise.all(names.map((name) => owner.createProperty({ name })));
+  return Promise.all(names.map((name) => owner.addProperty({ name })));
 }
 
 test('the chosen scope applies to every tab', async ({ openDevice, owner }) => {
@@ -33,7 +33,7 @@ test('staff choose among their own properties only', async ({ openDevice, owner 
 });
 
 test('a first assignment reaches the open app of a staff member', async ({ openDevice, owner }) => {
-  const property = await owner.createProperty();
+  const property = await owner.addProperty();
   const staff = await owner.addMember();
   const page = await openDevice(staff);
   await expect(page.getByText('No properties assigned yet; ask your owner.')).toBeVisible();

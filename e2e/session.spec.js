@@ -2,13 +2,13 @@ const { getScopeSwitcher, signInThroughPopup } = require('./support/app');
 const { expect, test } = require('./support/fixtures');
 
 async function createTwoOrganisations(owner) {
-  await owner.createProperty({ name: 'Casa do Farol' });
-  await owner.createOrganisation({ name: 'Ubud Hideaways', currency: 'IDR', timezone: 'Asia/Makassar' });
-  await owner.createProperty({ name: 'Villa Sawah' });
+  await owner.addProperty({ name: 'Casa do Farol' });
+  await owner.addOrganisation({ name: 'Ubud Hideaways', currency: 'IDR', timezone: 'Asia/Makassar' });
+  await owner.addProperty({ name: 'Villa Sawah' });
 }
 
 test("signing in with an emailed code opens the user's only organisation", async ({ openDevice, owner }) => {
-  await owner.createProperty({ name: 'Casa do Farol' });
+  await owner.addProperty({ name: 'Casa do Farol' });
   const page = await openDevice();
   await signInThroughPopup(page, owner.email);
   await expect(getScopeSwitcher(page)).toContainText('Casa do Farol');
@@ -30,7 +30,7 @@ test('a member of several organisations chooses one', async ({ openDevice, owner
 });
 
 test('a refused access token is refreshed silently', async ({ openDevice, owner }) => {
-  await owner.createProperty({ name: 'Casa do Farol' });
+  await owner.addProperty({ name: 'Casa do Farol' });
   const page = await openDevice({ tokens: { ...owner.tokens, access_token: 'expired' } });
   await expect(getScopeSwitcher(page)).toContainText('Casa do Farol');
 });
@@ -42,7 +42,7 @@ test('a refused refresh token returns to sign-in', async ({ openDevice, owner })
 });
 
 test('revoking a member closes the organisation in their open app', async ({ openDevice, owner }) => {
-  const staff = await owner.addMember({ properties: [await owner.createProperty()] });
+  const staff = await owner.addMember({ properties: [await owner.addProperty()] });
   const page = await openDevice(staff);
   await expect(getScopeSwitcher(page)).toBeVisible();
   await owner.request('DELETE', `/members/${staff.memberId}`);

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-export function createOrganisation(values) {
+export function buildOrganisation(values) {
   return {
     id: 'org-1',
     name: 'Costa Stays',
@@ -12,7 +12,7 @@ export function createOrganisation(values) {
   };
 }
 
-export function createMembership({ org = createOrganisation(), ...values } = {}) {
+export function buildMembership({ org = buildOrganisation(), ...values } = {}) {
   return {
     id: `member-${org.id}`,
     org,
@@ -23,17 +23,17 @@ export function createMembership({ org = createOrganisation(), ...values } = {})
   };
 }
 
-export function createUser(values) {
+export function buildUser(values) {
   return {
     id: 'user-1',
     email: 'ines@example.com',
     name: 'Inês Costa',
-    memberships: [createMembership()],
+    memberships: [buildMembership()],
     ...values,
   };
 }
 
-export function createProperty({ id = 'property-1', ...values } = {}) {
+export function buildProperty({ id = 'property-1', ...values } = {}) {
   const units = ['Garden', 'Terrace'].map((name, index) => ({
     id: `${id}-unit-${index + 1}`,
     property_id: id,

@@ -8,7 +8,7 @@ import { AppProviders } from '../src/app/AppProviders';
 import { createStore } from '../src/app/store';
 import { sessionRestored } from '../src/features/session/sessionSlice';
 import { ROUTES } from '../src/navigation/routes';
-import { createMembership, createProperty, createUser } from './factories';
+import { buildMembership, buildProperty, buildUser } from './factories';
 import { installFakeApi } from './fakeApi';
 import { createFakeServices } from './fakeServices';
 
@@ -38,8 +38,8 @@ export async function flushRequests() {
 
 /** Creates a store whose API is fake. GET /me and GET /properties have default responses. */
 export function createTestContext({
-  user = createUser(),
-  properties = [createProperty()],
+  user = buildUser(),
+  properties = [buildProperty()],
   routes,
   services,
 } = {}) {
@@ -54,8 +54,8 @@ export function createTestContext({
  * Renders one screen for a signed-in member, above an empty one that it can go back to. Every other route
  * is empty too: `navigation.getCurrentRoute()` tells where the screen navigated.
  */
-export async function renderScreen(Screen, { params, membership = createMembership(), ...options } = {}) {
-  const user = createUser({ memberships: [membership] });
+export async function renderScreen(Screen, { params, membership = buildMembership(), ...options } = {}) {
+  const user = buildUser({ memberships: [membership] });
   const { api, services, store } = createTestContext({ user, ...options });
   const navigation = createNavigationContainerRef();
   await store.dispatch((dispatch, getState, { tokenManager }) => tokenManager.restoreTokens());

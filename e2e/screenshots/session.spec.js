@@ -8,7 +8,7 @@ test('sign-in', async ({ openDevice }) => {
 });
 
 test('organisation picker', async ({ openDevice, owner }) => {
-  await owner.createOrganisation({ name: 'Ubud Hideaways', currency: 'IDR', timezone: 'Asia/Makassar' });
+  await owner.addOrganisation({ name: 'Ubud Hideaways', currency: 'IDR', timezone: 'Asia/Makassar' });
   const page = await openDevice(owner);
   await expect(page.getByText('Ubud Hideaways')).toBeVisible();
   await captureScreen(page, 'organisation-picker');

@@ -55,14 +55,14 @@ class Account {
     return date.toISOString().slice(0, 10);
   }
 
-  async createOrganisation(values) {
+  async addOrganisation(values) {
     const defaults = { name: 'Costa Stays', currency: 'EUR', timezone: 'Europe/Lisbon' };
     this.organisation = await this.request('POST', '/orgs', { ...defaults, ...values });
     return this.organisation;
   }
 
   /** Resolves with the property, whose `units` follow the order of `unitNames`. */
-  async createProperty({ unitNames = ['Garden', 'Terrace'], maxGuests = 4, ...values } = {}) {
+  async addProperty({ unitNames = ['Garden', 'Terrace'], maxGuests = 4, ...values } = {}) {
     const defaults = { name: 'Casa do Farol', locality: 'Lagos' };
     const property = await this.request('POST', '/properties', { ...defaults, ...values });
     const units = [];
@@ -75,7 +75,7 @@ class Account {
   }
 
   /** By default a confirmed stay of three nights from today, for 900. */
-  createBooking(unit, values) {
+  addBooking(unit, values) {
     return this.request('POST', '/bookings', {
       property_id: unit.property_id,
       unit_id: unit.id,
@@ -97,7 +97,7 @@ class Account {
   }
 
   /** By default blocks the whole property tonight. Resolves with the created blocks. */
-  async createBlocks(property, values) {
+  async addBlocks(property, values) {
     const { items } = await this.request('POST', '/blocks', {
       property_id: property.id,
       unit_ids: null,

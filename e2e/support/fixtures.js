@@ -23,7 +23,7 @@ const test = baseTest.extend({
   /** The owner of a new organisation that has no properties. */
   owner: async ({}, use) => {
     const owner = await Account.signIn();
-    await owner.createOrganisation();
+    await owner.addOrganisation();
     await use(owner);
   },
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createProperty } from '../../../test/factories';
+import { buildProperty } from '../../../test/factories';
 import { failWithNetworkError, neverRespond, respondWithError } from '../../../test/fakeApi';
 import { pressButton, renderApp } from '../../../test/renderApp';
 import { advanceTime, flushRequests } from '../../../test/renderScreen';
@@ -31,7 +31,7 @@ test('a refetch that is refused removes the content', async () => {
 });
 
 test("the previous scope's content does not show while the next loads", async () => {
-  const properties = [createProperty(), createProperty({ id: 'property-2', name: 'Villa Azul' })];
+  const properties = [buildProperty(), buildProperty({ id: 'property-2', name: 'Villa Azul' })];
   const { api } = await renderApp({ properties });
   api.routes['GET /sample'] = neverRespond;
   await pressButton('Showing All properties');

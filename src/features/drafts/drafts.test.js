@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createUser } from '../../../test/factories';
+import { buildUser } from '../../../test/factories';
 import { respondWithError } from '../../../test/fakeApi';
 import { completeSignIn, renderApp } from '../../../test/renderApp';
 import { advanceTime } from '../../../test/renderScreen';
@@ -29,7 +29,7 @@ test('an unsaved form returns when the same user signs in after expiry', async (
 test("another user does not see an expired session's form", async () => {
   const { api, services } = await renderEditedForm();
   await expireSession(api);
-  api.routes['GET /me'] = createUser({ id: 'user-2' });
+  api.routes['GET /me'] = buildUser({ id: 'user-2' });
   await completeSignIn(services);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
 });

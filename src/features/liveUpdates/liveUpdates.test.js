@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { createMembership, createOrganisation, createUser } from '../../../test/factories';
+import { buildMembership, buildOrganisation, buildUser } from '../../../test/factories';
 import { createFakeEventServer } from '../../../test/fakeEventServer';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime, flushRequests } from '../../../test/renderScreen';
@@ -89,8 +89,8 @@ test('returning to the foreground refetches and reopens the stream', async () =>
 
 test("today rolls over at the organisation's midnight", async () => {
   const createUserOn = (today) =>
-    createUser({
-      memberships: [createMembership({ org: createOrganisation({ timezone: 'Asia/Makassar', today }) })],
+    buildUser({
+      memberships: [buildMembership({ org: buildOrganisation({ timezone: 'Asia/Makassar', today }) })],
     });
   jest.setSystemTime(new Date('2027-03-09T15:59:45Z'));
   const { api } = await renderLiveApp({ user: createUserOn('2027-03-09') });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
-import { createMembership, createUser } from '../../../test/factories';
+import { buildMembership, buildUser } from '../../../test/factories';
 import { failWithNetworkError, neverRespond } from '../../../test/fakeApi';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime } from '../../../test/renderScreen';
@@ -49,7 +49,7 @@ test('sign-out erases the stored cache', async () => {
 
 test("a change of assignments erases the member's cached responses", async () => {
   const createStaff = (propertyIds) =>
-    createUser({ memberships: [createMembership({ role: 'staff', property_ids: propertyIds })] });
+    buildUser({ memberships: [buildMembership({ role: 'staff', property_ids: propertyIds })] });
   const { api } = await fillCache({ user: createStaff(['property-1', 'property-2']) });
   Object.assign(api.routes, { 'GET /me': createStaff(['property-1']), 'GET /sample': failWithNetworkError });
   await advanceTime(11_000);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createHash } from 'node:crypto';
 
-import { createMembership, createOrganisation, createUser } from '../../../test/factories';
+import { buildMembership, buildOrganisation, buildUser } from '../../../test/factories';
 import { failWithNetworkError, neverRespond, respondWithError } from '../../../test/fakeApi';
 import { createFakeTokenStorage } from '../../../test/fakeServices';
 import { completeSignIn, pressButton, renderApp } from '../../../test/renderApp';
@@ -9,11 +9,11 @@ import { advanceTime, flushRequests } from '../../../test/renderScreen';
 import { organisationSelected } from './sessionSlice';
 import { openCreatedOrganisation, signOut } from './sessionThunks';
 
-const FIRST_MEMBERSHIP = createMembership();
-const SECOND_MEMBERSHIP = createMembership({
-  org: createOrganisation({ id: 'org-2', name: 'Ubud Hideaways' }),
+const FIRST_MEMBERSHIP = buildMembership();
+const SECOND_MEMBERSHIP = buildMembership({
+  org: buildOrganisation({ id: 'org-2', name: 'Ubud Hideaways' }),
 });
-const USER_WITH_TWO_ORGANISATIONS = createUser({ memberships: [FIRST_MEMBERSHIP, SECOND_MEMBERSHIP] });
+const USER_WITH_TWO_ORGANISATIONS = buildUser({ memberships: [FIRST_MEMBERSHIP, SECOND_MEMBERSHIP] });
 
 const renderSignedOutApp = (routes) =>
   renderApp({ routes, services: { tokenStorage: createFakeTokenStorage(null) } });
@@ -96,7 +96,7 @@ describe('organisations', () => {
 
   test('removed access closes the organisation and says so', async () => {
     const { api } = await renderApp();
-    api.routes['GET /me'] = createUser({ memberships: [SECOND_MEMBERSHIP] });
+    api.routes['GET /me'] = buildUser({ memberships: [SECOND_MEMBERSHIP] });
     api.routes['GET /sample'] = respondWithError(403, { code: 'not_a_member' });
     await advanceTime(10_000);
     await flushRequests();
