@@ -1,6 +1,15 @@
-from sqlalchemy import Column, Date, Integer, Numeric, Table, Uuid, column, table
+from sqlalchemy import Column, Date, Index, Integer, Numeric, Table, Uuid, column, table
 
+from pergola.bookings.models import Booking
 from pergola.database import Base
+
+# Covers every analytics query on bookings, so that none reads the table's rows.
+Index(
+    "bookings_analytics_idx",
+    Booking.property_id,
+    Booking.check_in,
+    postgresql_include=["check_out", "status", "room_revenue", "booked_on", "cancelled_on"],
+)
 
 # Every supported date. Joining it lets a date filter on `daily_stats` reach the service periods.
 calendar_dates = Table("calendar_dates", Base.metadata, Column("date", Date, primary_key=True))

@@ -43,43 +43,51 @@ AS_OF = bindparam("as_of", type_=Date())
 STAY_NIGHTS = type_coerce(Booking.check_out - Booking.check_in, Integer)
 MINOR_UNITS = cast(Booking.room_revenue * bindparam("minor_unit_factor"), BigInteger)
 
-
-def count_nights_before(day: ColumnElement[date]) -> ColumnElement[int]:
-    return func.greatest(0, func.least(day - Booking.check_in, STAY_NIGHTS), type_=Integer)
-
-
-def sum_first_nights(night_count: ColumnElement[int]) -> ColumnElement[int]:
-    """Build the SQL equivalent of `sum(split_amount(...)[:night_count])`, in minor units.
-
-    `unit_nights` cannot supply it, because a booking's nights are deleted when it is cancelled.
-    """
-    share, remainder = MINOR_UNITS // STAY_NIGHTS, MINOR_UNITS % STAY_NIGHTS
-    return share * night_count + func.least(night_count, remainder)
-
-
-def build_previous_pace_query() -> Select[*tuple[Any, ...]]:
-    past_nights = count_nights_before(AS_OF)
-    columns: list[ColumnElement[Any]] = []
-    for day_count in PACE_DAY_COUNTS:
-        window_end = bindparam(f"end_{day_count}", type_=Date())
-        nights = count_nights_before(window_end)
-        revenue = sum_first_nights(nights) - sum_first_nights(past_nights)
-        columns += [
-            func.coalesce(func.sum(nights - past_nights), 0).label(f"nights_{day_count}"),
-            func.coalesce(func.sum(revenue), 0).label(f"revenue_{day_count}"),
-        ]
-    first_service_date = select(func.min(UnitServicePeriod.start_date)).where(
-        UnitServicePeriod.property_id == ANY_PROPERTY_IN_SCOPE
+# `unit_nights` cannot supply these, because a booking's nights are deleted when it is cancelled.
+BOOKED_STAYS = (
+    select(
+        Booking.check_in,
+        Booking.booked_on,
+        STAY_NIGHTS.label("night_count"),
+        MINOR_UNITS.label("minor_units"),
     )
-    return select(
-        *columns,
-        first_service_date.scalar_subquery().label("first_service_date"),
-        func.min(Booking.check_in).filter(Booking.booked_on.is_(None)).label("first_undated_stay"),
-    ).where(
+    .where(
         match_scope_and_dates(Booking.property_id, Booking.check_in),
         Booking.check_out > AS_OF,
         or_(Booking.booked_on <= AS_OF, Booking.booked_on.is_(None)),
         or_(IS_COUNTED, Booking.cancelled_on > AS_OF),
+    )
+    .cte("booked_stays")
+    # Inlined, the numeric conversion would be repeated in every aggregate.
+    .prefix_with("MATERIALIZED")
+)
+
+
+def sum_sales_before(day: ColumnElement[date]) -> tuple[ColumnElement[int], ColumnElement[int]]:
+    """Sum the stays' nights before `day`, and their minor units as `split_amount` divides them."""
+    stay = BOOKED_STAYS.c
+    nights = func.greatest(0, func.least(day - stay.check_in, stay.night_count), type_=Integer)
+    share, remainder = stay.minor_units // stay.night_count, stay.minor_units % stay.night_count
+    return func.sum(nights), func.sum(share * nights + func.least(nights, remainder))
+
+
+def build_previous_pace_query() -> Select[*tuple[Any, ...]]:
+    past_nights, past_revenue = sum_sales_before(AS_OF)
+    columns: list[ColumnElement[Any]] = []
+    for day_count in PACE_DAY_COUNTS:
+        nights, revenue = sum_sales_before(bindparam(f"end_{day_count}", type_=Date()))
+        columns += [
+            func.coalesce(nights - past_nights, 0).label(f"nights_{day_count}"),
+            func.coalesce(revenue - past_revenue, 0).label(f"revenue_{day_count}"),
+        ]
+    first_service_date = select(func.min(UnitServicePeriod.start_date)).where(
+        UnitServicePeriod.property_id == ANY_PROPERTY_IN_SCOPE
+    )
+    is_undated = BOOKED_STAYS.c.booked_on.is_(None)
+    return select(
+        *columns,
+        first_service_date.scalar_subquery().label("first_service_date"),
+        func.min(BOOKED_STAYS.c.check_in).filter(is_undated).label("first_undated_stay"),
     )
 
 

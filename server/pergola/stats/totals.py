@@ -21,13 +21,15 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.bookings.models import COUNTED_STATUSES, Booking
+from pergola.database import match_any
 from pergola.dates import DateRange, merge_ranges
 from pergola.properties.models import Property
 from pergola.stats.metrics import DailyTotals, Totals
 from pergola.stats.models import daily_stats
 
 ANY_PROPERTY_IN_SCOPE = any_(bindparam("property_ids", type_=ARRAY(Uuid())))
-IS_COUNTED = Booking.status.in_(COUNTED_STATUSES)
+# Not IN: a generic plan would rebuild its list of parameters for every row.
+IS_COUNTED = match_any(Booking.status, COUNTED_STATUSES)
 
 
 class PropertyTotals(NamedTuple):
