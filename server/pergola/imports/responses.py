@@ -129,16 +129,16 @@ class ImportReport(ResponseModel):
     headers: list[str]
     columns: list[ImportColumn]
     column_mapping: dict[ImportField, str]
-    unit_mapping: dict[str, list[UUID]] = {}
-    status_mapping: dict[str, SourceStatus] = {}
+    unit_mapping: dict[str, list[UUID]] = Field({})
+    status_mapping: dict[str, SourceStatus] = Field({})
     date_order: DateOrder | None = None
     decimal_separator: DecimalSeparator | None = None
 
-    missing_columns: list[ImportField] = []
-    unmatched_units: list[UnmatchedUnit] = []
-    unknown_statuses: list[UnknownStatus] = []
-    questions: list[ImportQuestion] = []
-    notices: list[ImportNotice] = []
+    missing_columns: list[ImportField] = Field([])
+    unmatched_units: list[UnmatchedUnit] = Field([])
+    unknown_statuses: list[UnknownStatus] = Field([])
+    questions: list[ImportQuestion] = Field([])
+    notices: list[ImportNotice] = Field([])
 
     row_count: int
     imported_count: int = 0
@@ -152,5 +152,5 @@ class ImportReport(ResponseModel):
     errors: list[RefusedRow] = Field(
         [], description="Every refused row, but only the first of those that await an answer."
     )
-    changed_rows: list[ChangedRow] = []
+    changed_rows: list[ChangedRow] = Field([])
     duplicate_rows: list[DuplicateRow] = Field([], description="The first duplicates.")

@@ -1,0 +1,142 @@
+"""Turns an uploaded file into sheets whose cells are text."""
+
+import csv
+import io
+import zipfile
+from collections.abc import Iterable, Iterator
+from datetime import date
+from decimal import Decimal
+from itertools import islice
+from typing import NamedTuple
+
+import charset_normalizer
+from python_calamine import CalamineError, CalamineSheet, SheetVisibleEnum, load_workbook
+
+from pergola.errors import FieldError
+from pergola.imports.headers import count_matched_fields
+from pergola.imports.limits import (
+    MAX_COLUMN_COUNT,
+    MAX_WORKBOOK_MARKUP_BYTES,
+    create_sheet_size_error,
+    validate_row_count,
+    validate_size,
+)
+from pergola.imports.text import clean_cell
+
+ZIP_SIGNATURE = b"PK\x03\x04"
+XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+SEPARATORS = ",;\t|"
+# The header is one of this many first rows.
+HEADER_SEARCH_ROW_COUNT = 30
+
+
+class SheetRow(NamedTuple):
+    number: int
+    cells: list[str]
+
+
+# The rows that are not empty, by sheet name. A text file's only sheet has no name.
+Sheets = dict[str | None, list[SheetRow]]
+
+
+def is_workbook(content: bytes) -> bool:
+    return content.startswith((ZIP_SIGNATURE, XLS_SIGNATURE))
+
+
+def read_sheets(content: bytes) -> Sheets:
+    if is_workbook(content):
+        return read_workbook(content)
+    return {None: collect_rows(read_records(content))}
+
+
+def create_unreadable_error(cause: object) -> FieldError:
+    return FieldError("file", "unreadable_file", f"file is not readable CSV, XLSX or XLS: {cause}")
+
+
+def collect_rows(records: Iterable[list[str]]) -> list[SheetRow]:
+    rows: list[SheetRow] = []
+    character_count = 0
+    for number, record in enumerate(records, start=1):
+        if not any(record):
+            continue
+        character_count += sum(map(len, record))
+        validate_size(character_count)
+        if any(record[MAX_COLUMN_COUNT:]):
+            raise create_sheet_size_error()
+        cells = [clean_cell(cell) for cell in record[:MAX_COLUMN_COUNT]]
+        if any(cells):
+            rows.append(SheetRow(number, cells))
+            validate_row_count(len(rows) - HEADER_SEARCH_ROW_COUNT)
+    return rows
+
+
+def read_records(content: bytes) -> Iterator[list[str]]:
+    match = charset_normalizer.from_bytes(content).best()
+    if match is None:
+        raise create_unreadable_error("it is not text in a known encoding")
+    text = str(match)
+    separator = max(SEPARATORS, key=lambda candidate: score_separator(text, candidate))
+    lines = io.StringIO(text, newline="")
+    # Excel obeys a first line such as "sep=;" and does not show it as a row.
+    if text.startswith("sep="):
+        lines.readline()
+    row_number = 1
+    try:
+        # Without `strict`, an unclosed quote would absorb the following rows into one cell.
+        for record in csv.reader(lines, delimiter=separator, skipinitialspace=True, strict=True):
+            yield record
+            row_number += 1
+    except csv.Error as error:
+        raise FieldError(
+            "file", "unbalanced_quotes", f"row {row_number} is not valid CSV: {error}"
+        ) from error
+
+
+def score_separator(text: str, separator: str) -> tuple[int, int]:
+    """Score by the headers that `separator` reveals, then by its count in a typical row."""
+    lines = io.StringIO(text[: csv.field_size_limit()], newline="")
+    reader = csv.reader(lines, delimiter=separator, skipinitialspace=True)
+    records = list(islice(filter(any, reader), HEADER_SEARCH_ROW_COUNT)) or [[]]
+    widths = sorted(map(len, records))
+    field_count = max(count_matched_fields(record[:MAX_COLUMN_COUNT]) for record in records)
+    return field_count, widths[len(widths) // 2]
+
+
+def read_workbook(content: bytes) -> Sheets:
+    try:
+        if content.startswith(ZIP_SIGNATURE):
+            with zipfile.ZipFile(io.BytesIO(content)) as archive:
+                markup_size = sum(entry.file_size for entry in archive.infolist())
+            validate_size(markup_size, MAX_WORKBOOK_MARKUP_BYTES)
+        with load_workbook(io.BytesIO(content)) as workbook:
+            return {
+                sheet.name: read_worksheet(
+                    workbook.get_sheet_by_name(sheet.name, load_merged_cells=False)
+                )
+                for sheet in workbook.sheets_metadata
+                if sheet.visible == SheetVisibleEnum.Visible
+            }
+    except (CalamineError, zipfile.BadZipFile, NotImplementedError, OSError, ValueError) as error:
+        raise create_unreadable_error(error) from error
+
+
+def read_worksheet(sheet: CalamineSheet) -> list[SheetRow]:
+    if sheet.start is None:
+        return []
+    return collect_rows(
+        list(map(format_cell, row)) for row in sheet.iter_rows(preserve_errors=True)
+    )
+
+
+def format_cell(value: object) -> str:
+    """Spell a typed cell so that it can be read in one way only."""
+    if isinstance(value, str):
+        return value
+    if isinstance(value, date):
+        return value.isoformat()
+    if isinstance(value, float):
+        # Spreadsheets keep 15 significant digits; the rest is binary rounding error.
+        number = Decimal(f"{value:.15g}")
+        # As text, 1.234 could be a thousand, so it gets a fourth decimal.
+        return f"{number:.4f}" if number.as_tuple().exponent == -3 else f"{number:f}"
+    return str(getattr(value, "value", value))
