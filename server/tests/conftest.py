@@ -1,18 +1,22 @@
 """Tests share one database; each works in an organisation of its own."""
 
+import secrets
 from datetime import UTC, datetime
+from uuid import uuid4
 
+import httpx2
 import pytest
 import time_machine
 
 from dev.databases import create_temporary_database
-from pergola.auth.policy import SignInPolicy
 from pergola.config import Settings
-from pergola.main import build_app
 from pergola.scheduler import JobContext
 from tests.accounts import Accounts
+from tests.apps import run_app
 from tests.factories import create_property, create_unit
+from tests.live_server import run_live_server
 from tests.mailers import RecordingMailer
+from tests.sign_in import SignInFlow
 
 NOW = datetime(2027, 3, 10, 12, tzinfo=UTC)
 
@@ -25,14 +29,23 @@ async def database_url():
 
 @pytest.fixture(scope="session")
 def settings(database_url):
-    return Settings(database_url=database_url, secret_key="k3Vq8zN1xWb7Tg5Rj0LpYc2Hs9Dm4Fa6")
+    return Settings(database_url=database_url, secret_key=secrets.token_hex())
 
 
 @pytest.fixture(scope="session")
 async def app(settings):
-    app = build_app(settings, mailer=RecordingMailer(), sign_in_policy=SignInPolicy(), jobs=())
-    async with app.router.lifespan_context(app):
+    async with run_app(settings) as app:
         yield app
+
+
+@pytest.fixture(scope="session")
+async def live_server(tmp_path_factory):
+    """Two uvicorn workers on a database of their own. Do not combine it with `clock`."""
+    async with (
+        create_temporary_database("pergola_live") as url,
+        run_live_server(url, tmp_path_factory.mktemp("live_server")) as server,
+    ):
+        yield server
 
 
 @pytest.fixture
@@ -83,3 +96,24 @@ async def unit(owner, hotel):
 @pytest.fixture
 async def other_unit(owner, hotel):
     return await create_unit(owner, hotel, name="Ocean")
+
+
+@pytest.fixture
+def sign_in(app, mailer, clock):
+    """The sign-in flow for a new email address, from a client address of its own."""
+    transport = httpx2.ASGITransport(app, client=(uuid4().hex, 0))
+    client = httpx2.AsyncClient(transport=transport, base_url="http://testserver")
+    return SignInFlow(client, lambda recipient: mailer.list_emails(recipient)[-1].text)
+
+
+@pytest.fixture
+def connection_counts_at_send(app, mailer):
+    """The number of pooled connections in use at each `send_email`."""
+    pool = app.state.session_factory.kw["bind"].pool
+    connection_counts = []
+
+    async def record_connection_count(_email):
+        connection_counts.append(pool.checkedout())
+
+    mailer.send_email = record_connection_count
+    return connection_counts

@@ -1,5 +1,7 @@
 """Creates records through the API, with valid defaults for the fields that a test omits."""
 
+from uuid import uuid4
+
 
 def read_json(response, expected_status=200):
     assert response.status_code == expected_status, response.text
@@ -56,3 +58,8 @@ def build_block(hotel, units=None, **fields):
 async def create_blocks(client, hotel, units=None, **fields):
     response = await client.post("/blocks", json=build_block(hotel, units, **fields))
     return read_json(response, 201)["items"]
+
+
+async def invite_member(owner, **fields):
+    body = {"email": f"{uuid4().hex}@example.com", "role": "staff", **fields}
+    return read_json(await owner.post("/members", json=body), 201)

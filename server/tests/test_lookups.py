@@ -1,0 +1,28 @@
+from pergola.orgs.schemas import TIMEZONE_NAMES
+from tests.factories import read_json
+
+
+async def list_items(client, path):
+    return read_json(await client.get(path))["items"]
+
+
+async def test_currencies_have_a_name_symbol_and_precision(owner):
+    expected = {"code": "JPY", "name": "Japanese Yen", "symbol": "¥", "precision": 0}
+
+    assert expected in await list_items(owner, "/currencies")
+
+
+async def test_timezones_have_a_country_and_the_current_offset(owner):
+    expected = {"name": "Asia/Kolkata", "country_name": "India", "utc_offset": "+05:30"}
+
+    assert expected in await list_items(owner, "/timezones")
+
+
+async def test_every_listed_timezone_is_valid_for_an_org(owner):
+    assert {item["name"] for item in await list_items(owner, "/timezones")} <= TIMEZONE_NAMES
+
+
+async def test_countries_have_a_name_and_calling_code(owner):
+    expected = {"code": "PT", "name": "Portugal", "calling_code": 351}
+
+    assert expected in await list_items(owner, "/countries")
