@@ -13,6 +13,7 @@ from pergola.config import Settings
 from pergola.scheduler import JobContext
 from tests.accounts import Accounts
 from tests.apps import run_app
+from tests.database_proxy import run_database_proxy
 from tests.factories import create_property, create_unit
 from tests.live_server import run_live_server
 from tests.mailers import RecordingMailer
@@ -46,6 +47,12 @@ async def live_server(tmp_path_factory):
         run_live_server(url, tmp_path_factory.mktemp("live_server")) as server,
     ):
         yield server
+
+
+@pytest.fixture
+async def proxy(database_url):
+    async with run_database_proxy(database_url) as proxy:
+        yield proxy
 
 
 @pytest.fixture

@@ -28,6 +28,12 @@ class EventStream:
         assert event_name == "change"
         return change
 
+    async def skip_to_change(self, record_id):
+        change = await self.read_change()
+        while change["id"] != record_id:
+            change = await self.read_change()
+        return change
+
 
 @asynccontextmanager
 async def open_event_stream(client, scope="all"):

@@ -6,14 +6,7 @@ from pergola import database
 from pergola.database import SessionDependency
 from pergola.middleware import MAX_BODY_BYTES
 from tests.apps import run_app
-from tests.database_proxy import run_database_proxy
 from tests.factories import read_json
-
-
-@pytest.fixture
-async def proxy(database_url):
-    async with run_database_proxy(database_url) as proxy:
-        yield proxy
 
 
 @pytest.fixture

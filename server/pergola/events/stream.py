@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from datetime import datetime
 
+from asyncpg import PostgresError
 from sqlalchemy.exc import SQLAlchemyError
 from sse_starlette import ServerSentEvent
 
@@ -63,6 +64,6 @@ async def generate_events(
                         session, user_subject=user_subject, org_id=caller.org_id
                     )
                 caller.resolve_scope(scope)
-            except (ApiError, OSError, SQLAlchemyError):
+            except (ApiError, OSError, PostgresError, SQLAlchemyError):
                 # The client reconnects, and that request reports the cause.
                 return

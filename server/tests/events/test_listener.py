@@ -6,16 +6,9 @@ import pytest
 from pergola.events import listener
 from pergola.events.broker import Broker
 from pergola.events.publisher import Change, publish_change
-from tests.database_proxy import run_database_proxy
 from tests.polling import WAIT_TIMEOUT_SECONDS
 
 ORG_ID = uuid4()
-
-
-@pytest.fixture
-async def proxy(database_url):
-    async with run_database_proxy(database_url) as proxy:
-        yield proxy
 
 
 @pytest.fixture

@@ -99,6 +99,9 @@ input[aria-invalid='true'] {
 }
 
 #code::placeholder {
+  ::selection {
+    background: var(--action-tint);
+  }
   color: var(--input-border);
 }
 
