@@ -81,7 +81,7 @@ class BookingGenerator:
                 continue
             length = timedelta(days=self.random.choice(unit.night_counts))
             stay = DateRange(check_in, min(check_in + length, dates.end))
-            booked_on = check_in - self.draw_lead_time()
+            booked_on = check_in - self.draw_lead_time(check_in)
             if booked_on <= self.today:
                 booking = self.build_booking(unit, stay, booked_on=booked_on)
                 self.draw_outcome(booking, booked_on=booked_on)
@@ -122,10 +122,13 @@ class BookingGenerator:
         nightly_rate = round(total / dates.night_count / RATE_STEP) * RATE_STEP
         return Decimal(nightly_rate * dates.night_count)
 
-    def draw_lead_time(self) -> timedelta:
+    def draw_lead_time(self, check_in: date) -> timedelta:
         if self.random.random() < EARLY_BOOKING_PROBABILITY:
             return timedelta(days=self.random.randint(MAX_LEAD_DAYS // 4, MAX_LEAD_DAYS))
-        return timedelta(days=int(self.random.gammavariate(alpha=1.6, beta=35)))
+        # High season is booked several times further ahead.
+        scale_days = 45 * max(1, MONTHLY_RATE_FACTORS[check_in.month - 1]) ** 3
+        lead_days = int(self.random.gammavariate(alpha=1.6, beta=scale_days))
+        return timedelta(days=min(lead_days, MAX_LEAD_DAYS))
 
     def draw_outcome(self, booking: NewBooking, *, booked_on: date) -> None:
         """Cancel some bookings, and leave some recent ones pending."""
