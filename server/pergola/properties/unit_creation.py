@@ -20,6 +20,9 @@ from pergola.properties.models import Property, Unit
 from pergola.properties.schemas import MAX_UNITS_PER_PROPERTY, NewUnit
 from pergola.properties.unit_names import load_folded_names, require_unused_name
 
+# Bounds the rows that adding units writes for a property's existing blocks.
+MAX_INHERITED_BLOCK_NIGHTS = 200_000
+
 
 def index_by_name_field(units: Sequence[NewUnit]) -> dict[str, NewUnit]:
     """Key a request's `units` by the field that a 422 about each one's name reports."""
@@ -103,9 +106,17 @@ async def start_service(
 async def apply_whole_property_blocks(
     session: AsyncSession, parent: Property, units: Sequence[Unit], *, today: date
 ) -> None:
-    blocks = await session.scalars(
+    result = await session.scalars(
         select(Block).where(Block.property_id == parent.id, Block.unit_id.is_(None))
     )
+    blocks = result.all()
+    night_count = len(units) * sum((block.end_date - block.start_date).days for block in blocks)
+    if night_count > MAX_INHERITED_BLOCK_NIGHTS:
+        raise ConflictError(
+            "too_many_units",
+            f"whole-property blocks would hold {night_count} nights of the new units; "
+            f"one request can add at most {MAX_INHERITED_BLOCK_NIGHTS}",
+        )
     unit_ids = [unit.id for unit in units]
     nights = [night for block in blocks for night in list_block_nights(block, unit_ids)]
     await replace_nights(session, nights, today=today)

@@ -63,6 +63,16 @@ async def test_unit_count_is_limited(owner, hotel):
     assert read_json(await owner.post("/units", json=body), 409)["code"] == "too_many_units"
 
 
+async def test_batch_that_inherits_too_many_blocked_nights_is_refused(owner, hotel):
+    for year in (2028, 2029):
+        await create_blocks(owner, hotel, start_date=f"{year}-01-01", end_date=f"{year}-12-31")
+    units = [{"name": f"Room {number}", "max_guests": 2} for number in range(300)]
+
+    response = await owner.post("/units/batch", json={"property_id": hotel["id"], "units": units})
+
+    assert read_json(response, 409)["code"] == "too_many_units"
+
+
 async def test_another_property_can_use_the_same_name(owner, unit):
     villa = await create_property(owner)
 
