@@ -1,7 +1,9 @@
+from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller
@@ -10,42 +12,43 @@ from pergola.blocks.schemas import BlockResponse
 from pergola.database import match_any
 from pergola.errors import NotFoundError
 from pergola.properties.models import Property, Unit
-from pergola.properties.ordering import get_natural_sort_key
+from pergola.properties.ordering import get_unit_sort_key
 
 BLOCKS_QUERY = (
     select(Block.__table__, Property.name.label("property_name"), Unit.name.label("unit_name"))
     .join(Property, Property.id == Block.property_id)
     .outerjoin(Unit, Unit.id == Block.unit_id)
 )
+OVERLAPPING_BLOCKS_QUERY = BLOCKS_QUERY.where(
+    Block.property_id == any_(bindparam("property_ids", type_=ARRAY(Uuid()))),
+    Block.end_date > bindparam("start"),
+    Block.start_date < bindparam("end"),
+)
 
 
-async def load_blocks(
-    session: AsyncSession, *conditions: ColumnElement[bool]
-) -> list[BlockResponse]:
-    rows = await session.execute(BLOCKS_QUERY.where(*conditions))
+def sort_blocks(rows: Iterable[object]) -> list[BlockResponse]:
     return sorted(
         (BlockResponse.model_validate(row) for row in rows),
         key=lambda block: (
             block.start_date,
-            get_natural_sort_key(block.property_name),
-            get_natural_sort_key(block.unit_name or ""),
+            get_unit_sort_key(block.property_name, block.property_id, block.unit_name or ""),
         ),
     )
+
+
+async def load_blocks(session: AsyncSession, block_ids: list[UUID]) -> list[BlockResponse]:
+    return sort_blocks(await session.execute(BLOCKS_QUERY.where(match_any(Block.id, block_ids))))
 
 
 async def load_overlapping_blocks(
     session: AsyncSession, *, property_ids: list[UUID], start: date, end: date
 ) -> list[BlockResponse]:
-    return await load_blocks(
-        session,
-        match_any(Block.property_id, property_ids),
-        Block.end_date > start,
-        Block.start_date < end,
-    )
+    parameters = {"property_ids": property_ids, "start": start, "end": end}
+    return sort_blocks(await session.execute(OVERLAPPING_BLOCKS_QUERY, parameters))
 
 
 async def load_block(session: AsyncSession, caller: Caller, *, block_id: UUID) -> BlockResponse:
-    blocks = await load_blocks(session, Block.id == block_id)
+    blocks = await load_blocks(session, [block_id])
     if not blocks:
         raise NotFoundError("block", block_id)
     caller.require_record_access("block", block_id, blocks[0].property_id)

@@ -4,10 +4,9 @@ from fastapi import APIRouter
 
 from pergola.access import CallerDependency, ScopeParameter
 from pergola.blocks import service
-from pergola.blocks.models import Block
 from pergola.blocks.queries import load_block, load_blocks, load_overlapping_blocks
 from pergola.blocks.schemas import BlockCreate, BlockResponse, BlockUpdate
-from pergola.database import SessionDependency, match_any
+from pergola.database import SessionDependency
 from pergola.dates import MAX_DATE, MIN_DATE
 from pergola.inventory.date_ranges import FromParameter, ToParameter
 from pergola.schemas import ItemList
@@ -36,7 +35,7 @@ async def create_blocks(
 ) -> ItemList[BlockResponse]:
     """Block the whole property, or create one block per unit: all of them or none."""
     block_ids = await service.create_blocks(session, caller, body=body)
-    return ItemList(items=await load_blocks(session, match_any(Block.id, block_ids)))
+    return ItemList(items=await load_blocks(session, block_ids))
 
 
 @router.get("/blocks/{block_id}")

@@ -1,14 +1,15 @@
 from collections import defaultdict
 from datetime import date
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy import Row, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.bookings.actions import is_overdue
 from pergola.bookings.models import Booking, BookingMove
-from pergola.bookings.nights import Move, derive_segments
+from pergola.bookings.nights import Move, Segment, derive_segments
 from pergola.calendars.schemas import CalendarStay
 from pergola.dates import DateRange
 from pergola.inventory.models import UnitNight
@@ -18,7 +19,7 @@ BOOKING_IDS_QUERY = select(UnitNight.booking_id).where(
     UnitNight.date >= bindparam("start"),
     UnitNight.date < bindparam("end"),
 )
-# One row per move, or a single row for a booking that has none.
+HAS_MOVE = BookingMove.booking_id.is_not(None)
 STAYS_QUERY = (
     select(
         Booking.id,
@@ -27,11 +28,12 @@ STAYS_QUERY = (
         Booking.status,
         Booking.check_in,
         Booking.check_out,
-        BookingMove.from_date,
-        BookingMove.previous_unit_id,
+        func.array_agg(BookingMove.from_date).filter(HAS_MOVE),
+        func.array_agg(BookingMove.previous_unit_id).filter(HAS_MOVE),
     )
     .outerjoin(BookingMove, BookingMove.booking_id == Booking.id)
     .where(Booking.id.in_(BOOKING_IDS_QUERY))
+    .group_by(Booking.id)
 )
 
 
@@ -42,18 +44,11 @@ async def load_stays_by_unit_id(
     rows = await session.execute(
         STAYS_QUERY, {"property_ids": property_ids, "start": dates.start, "end": dates.end}
     )
-    bookings_by_id = {}
-    moves_by_booking_id = defaultdict(list)
-    for row in rows:
-        bookings_by_id[row.id] = row
-        if row.from_date is not None:
-            moves_by_booking_id[row.id].append(Move(row.from_date, row.previous_unit_id))
-
     stays_by_unit_id = defaultdict(list)
-    for booking_id, booking in bookings_by_id.items():
-        _, _, guest_name, status, check_in, check_out, _, _ = booking
+    for booking in rows.all():
+        booking_id, _, guest_name, status, check_in, check_out, _, _ = booking
         overdue = is_overdue(status=status, check_in=check_in, check_out=check_out, today=today)
-        for unit_id, (start, end) in derive_segments(booking, moves_by_booking_id[booking_id]):
+        for unit_id, (start, end) in list_segments(booking):
             if start < dates.end and end > dates.start:
                 stay = CalendarStay(
                     start_date=start,
@@ -67,3 +62,10 @@ async def load_stays_by_unit_id(
                 )
                 stays_by_unit_id[unit_id].append(stay)
     return stays_by_unit_id
+
+
+def list_segments(booking: Row[*tuple[Any, ...]]) -> list[Segment]:
+    _, unit_id, _, _, check_in, check_out, move_dates, previous_unit_ids = booking
+    if move_dates is None:
+        return [Segment(unit_id, DateRange(check_in, check_out))]
+    return derive_segments(booking, list(map(Move, move_dates, previous_unit_ids)))
