@@ -10,6 +10,7 @@ import { useOfflineCache } from '../src/features/offlineCache/useOfflineCache';
 import { ScopeSwitcher } from '../src/features/scope/ScopeSwitcher';
 import { useScope } from '../src/features/scope/useScope';
 import { useToday } from '../src/features/session/sessionHooks';
+import { ROUTES } from '../src/navigation/routes';
 
 const { useGetSampleQuery } = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -18,7 +19,7 @@ const { useGetSampleQuery } = baseApi.injectEndpoints({
 });
 
 /** Replaces the Dashboard in tests of what all screens share. It shows the text of GET /sample, and a form. */
-export function SampleScreen() {
+export function SampleScreen({ navigation }) {
   const { scope } = useScope();
   const query = useOfflineCache(`sample/${scope}`, useGetSampleQuery({ scope }));
   const form = useForm({ defaultValues: { note: '' } });
@@ -32,6 +33,7 @@ export function SampleScreen() {
         </QueryView>
         <FormTextField form={form} name="note" label="Note" />
         <Button label="Save" disabledReason={useWriteDisabledReason()} />
+        <Button label="Open editor" onPress={() => navigation.navigate(ROUTES.bookingEditor)} />
       </ScreenScrollView>
     </TabScreen>
   );

@@ -12,8 +12,6 @@ export function createUploadRequest({ url, document, fields, onProgress }) {
     url,
     method: 'POST',
     data: formData,
-    // Android's networking module refuses a FormData under any other content type.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
   };

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ErrorBoundary } from '../components';
+import { offlineCacheCleared } from '../features/offlineCache/offlineCacheSlice';
 import { SessionMonitor } from '../features/session/SessionMonitor';
 import { selectSessionStatus } from '../features/session/sessionSlice';
 import { AppNavigator } from '../navigation/AppNavigator';
@@ -31,7 +32,8 @@ export function AppContent() {
     <>
       <StatusBar style="dark" />
       {sessionStatus === 'signedIn' ? <SessionMonitor /> : null}
-      <ErrorBoundary>
+      {/* A cached response that breaks a screen would break it on every start, before any refetch. */}
+      <ErrorBoundary onError={() => dispatch(offlineCacheCleared())}>
         <AppNavigator />
       </ErrorBoundary>
     </>

@@ -12,6 +12,7 @@ import { tokenStorage } from './tokenStorage';
 
 export function createDeviceServices() {
   const { apiUrl } = Constants.expoConfig.extra;
+  if (!apiUrl) throw new Error('extra.apiUrl is empty: set API_URL when building the app');
   return {
     apiUrl,
     browserSheet,

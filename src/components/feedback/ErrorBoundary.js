@@ -27,6 +27,10 @@ export class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
+  componentDidCatch() {
+    this.props.onError?.();
+  }
+
   render() {
     if (!this.state.hasError) return this.props.children;
     return <RecoveryScreen onRetry={() => this.setState({ hasError: false })} />;

@@ -12,7 +12,9 @@ export function BookingStatusPill({ booking }) {
   if (booking.overdue) {
     const isDeparture = booking.status === 'in_house';
     const count = countNights(isDeparture ? booking.check_out : booking.check_in, today);
-    return <StatusPill tone="error" label={t(isDeparture ? 'overdue.departure' : 'overdue.arrival', { count })} />;
+    return (
+      <StatusPill tone="error" label={t(isDeparture ? 'overdue.departure' : 'overdue.arrival', { count })} />
+    );
   }
   if (booking.cancellation_reason === 'no_show') return <StatusPill label={t('noShow')} />;
   return <StatusPill status={booking.status} />;

@@ -2,9 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../test/factories';
 import { respondWithError } from '../../../test/fakeApi';
-import { completeSignIn, renderApp } from '../../../test/renderApp';
+import { completeSignIn, pressButton, renderApp } from '../../../test/renderApp';
 import { advanceTime } from '../../../test/renderScreen';
 import { signOut } from '../session/sessionThunks';
+
+jest.mock('../../screens/BookingEditorScreen', () => ({
+  BookingEditorScreen: require('../../../test/SampleScreen').SampleScreen,
+}));
 
 async function renderEditedForm() {
   const context = await renderApp();
@@ -21,6 +25,15 @@ async function expireSession(api) {
 
 test('an unsaved form returns when the same user signs in after expiry', async () => {
   const { api, services } = await renderEditedForm();
+  await expireSession(api);
+  await completeSignIn(services);
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Late arrival');
+});
+
+test('a form above the tabs reopens after expiry', async () => {
+  const { api, services } = await renderApp();
+  await pressButton('Open editor');
+  await fireEvent.changeText(screen.getByLabelText('Note'), 'Late arrival');
   await expireSession(api);
   await completeSignIn(services);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Late arrival');

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildMembership, buildUser } from '../../../test/factories';
 import { failWithNetworkError, neverRespond } from '../../../test/fakeApi';
-import { renderApp } from '../../../test/renderApp';
+import { pressButton, renderApp } from '../../../test/renderApp';
 import { advanceTime } from '../../../test/renderScreen';
 import { OFFLINE_CACHE_KEY } from '../../app/persistence';
 import { signOut } from '../session/sessionThunks';
@@ -54,6 +54,17 @@ test("a change of assignments erases the member's cached responses", async () =>
   Object.assign(api.routes, { 'GET /me': createStaff(['property-1']), 'GET /sample': failWithNetworkError });
   await advanceTime(11_000);
   expect(await AsyncStorage.getItem(OFFLINE_CACHE_KEY)).not.toContain('Sample text');
+});
+
+test('a cached response that breaks its screen is discarded', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  await fillCache();
+  const text = await AsyncStorage.getItem(OFFLINE_CACHE_KEY);
+  await AsyncStorage.setItem(OFFLINE_CACHE_KEY, text.replace('"Sample text"', '{"shape":"outdated"}'));
+  await screen.unmount();
+  await renderApp();
+  await pressButton('Try again');
+  expect(screen.getByText('Sample text')).toBeOnTheScreen();
 });
 
 test.each([

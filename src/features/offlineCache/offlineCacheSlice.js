@@ -28,6 +28,7 @@ export const offlineCacheSlice = createSlice({
       );
       return entry.length > MAX_CACHE_LENGTH ? otherEntries : evictOldest([entry, ...otherEntries]);
     },
+    offlineCacheCleared: () => [],
     membershipCacheCleared: (entries, { payload: membershipId }) =>
       entries.filter((entry) => entry.membershipId !== membershipId),
   },
@@ -41,5 +42,5 @@ export const offlineCacheSlice = createSlice({
   },
 });
 
-export const { membershipCacheCleared, responseCached } = offlineCacheSlice.actions;
+export const { membershipCacheCleared, offlineCacheCleared, responseCached } = offlineCacheSlice.actions;
 export const { selectCachedResponse } = offlineCacheSlice.selectors;
