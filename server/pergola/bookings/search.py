@@ -12,7 +12,7 @@ from pergola.bookings.search_text import GUEST_TEXT_TERMINATOR, normalize_text, 
 LIKE_ESCAPES = str.maketrans({"\\": r"\\", "%": r"\%", "_": r"\_"})
 MAX_SUGGESTION_COUNT = 8
 # Suggestions come from this many of the latest matches, so a common name costs no more.
-MAX_SUGGESTION_SOURCE_COUNT = 200
+MAX_SUGGESTION_SOURCE_COUNT = 50
 
 GUEST_QUERY = (
     select(
