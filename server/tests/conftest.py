@@ -56,8 +56,8 @@ async def proxy(database_url):
 
 
 @pytest.fixture
-def mailer(app):
-    app.state.mailer = RecordingMailer()
+def mailer(app, monkeypatch):
+    monkeypatch.setattr(app.state, "mailer", RecordingMailer())
     return app.state.mailer
 
 

@@ -78,5 +78,11 @@ async def test_oversized_body_without_a_content_length_is_a_413(client):
     assert read_json(response, 413)["code"] == "body_too_large"
 
 
+async def test_upload_route_accepts_more_than_the_default_limit(client):
+    response = await client.post("/imports", files={"file": b" " * 2 * MAX_BODY_BYTES})
+
+    assert read_json(response, 401)["code"] == "token_missing"
+
+
 async def test_responses_are_not_cacheable(client):
     assert (await client.get("/health")).headers["Cache-Control"] == "no-store"

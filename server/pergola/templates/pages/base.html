@@ -10,7 +10,7 @@
   {% block head %}{% endblock %}
 </head>
 <body>
-  <header><img src="assets/mark.svg" alt="" width="48" height="48">Pergola</header>
+  <header><img src="assets/mark.svg" alt="" width="68" height="45">Pergola</header>
   <main>
     {% block content %}{% endblock %}
   </main>
