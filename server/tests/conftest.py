@@ -56,9 +56,11 @@ async def proxy(database_url):
 
 
 @pytest.fixture
-def mailer(app, monkeypatch):
-    monkeypatch.setattr(app.state, "mailer", RecordingMailer())
-    return app.state.mailer
+def mailer(app):
+    default_mailer = app.state.mailer
+    app.state.mailer = RecordingMailer()
+    yield app.state.mailer
+    app.state.mailer = default_mailer
 
 
 @pytest.fixture
