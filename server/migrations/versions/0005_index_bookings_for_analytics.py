@@ -10,6 +10,6 @@ def upgrade() -> None:
     op.create_index(
         "bookings_analytics_idx",
         "bookings",
-        ["property_id", "check_in"],
-        postgresql_include=["check_out", "status", "room_revenue", "booked_on", "cancelled_on"],
+        ["property_id", "check_in", "check_out"],
+        postgresql_include=["status", "room_revenue", "booked_on", "cancelled_on"],
     )

@@ -82,6 +82,7 @@ def derive_nights(stay: Stay, moves: Sequence[Move] = (), *, precision: int) -> 
             booking_id=stay.id,
             sold_channel=stay.channel if is_counted else None,
             room_revenue=share,
+            gbv=stay.room_revenue if is_counted and night == stay.check_in else Decimal(0),
         )
         for night, share in zip(dates, shares, strict=True)
     ]

@@ -32,6 +32,8 @@ class UnitNight(Base):
     # Null when the night is held but not sold: by a block or a pending booking.
     sold_channel: Mapped[Channel | None]
     room_revenue: Mapped[Decimal]
+    # The booking's whole amount on its first night if that is sold, and zero otherwise.
+    gbv: Mapped[Decimal] = mapped_column(server_default="0")
 
 
 class UnitServicePeriod(Base):
@@ -64,3 +66,4 @@ class PropertyDailyTotal(Base):
     direct_revenue: Mapped[Decimal] = mapped_column(Numeric)
     operator_revenue: Mapped[Decimal] = mapped_column(Numeric)
     other_revenue: Mapped[Decimal] = mapped_column(Numeric)
+    gbv: Mapped[Decimal] = mapped_column(Numeric, server_default="0")

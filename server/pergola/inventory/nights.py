@@ -32,6 +32,7 @@ class Night(NamedTuple):
     block_id: UUID | None = None
     sold_channel: Channel | None = None
     room_revenue: Decimal = Decimal(0)
+    gbv: Decimal = Decimal(0)
 
 
 def build_nights_insert() -> Insert:

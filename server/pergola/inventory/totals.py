@@ -33,7 +33,8 @@ def build_totals_upsert() -> Insert:
         .render_derived("keys")
     )
     sums: dict[str, ColumnElement[Any]] = {
-        "nights_blocked": func.count().filter(IS_BLOCKED_IN_SERVICE)
+        "nights_blocked": func.count().filter(IS_BLOCKED_IN_SERVICE),
+        "gbv": func.coalesce(func.sum(UnitNight.gbv), 0),
     }
     for channel in Channel:
         is_sold = UnitNight.sold_channel == channel

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import Float, Integer, bindparam, case, cast, func, select
+from sqlalchemy import Float, Integer, bindparam, case, cast, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.blocks.models import Block, BlockReason
@@ -29,7 +29,7 @@ CHANNEL_SUMS_QUERY = select(
     )
 ).where(match_scope_and_dates(PropertyDailyTotal.property_id, PropertyDailyTotal.date))
 
-# A stay that was entered after it began has a lead time of zero.
+# An imported booking date can be later than check-in, which counts as a lead time of zero.
 LEAD_TIME_DAYS = case(
     (Booking.booked_on > Booking.check_in, 0), else_=Booking.check_in - Booking.booked_on
 )
@@ -43,18 +43,24 @@ STAYS_QUERY = select(
 # The dates that a block, one of its units' service periods and the period have in common.
 OVERLAP_START = func.greatest(Block.start_date, UnitServicePeriod.start_date, bindparam("start"))
 OVERLAP_END = func.least(Block.end_date, UnitServicePeriod.end_date, bindparam("end"))
-BLOCKED_NIGHTS_QUERY = (
-    select(Block.reason, func.sum(func.greatest(OVERLAP_END - OVERLAP_START, 0), type_=Integer))
-    .join(UnitServicePeriod, UnitServicePeriod.property_id == Block.property_id)
-    .where(
-        Block.property_id == ANY_PROPERTY_IN_SCOPE,
-        UnitServicePeriod.property_id == ANY_PROPERTY_IN_SCOPE,
-        Block.unit_id.is_(None) | (Block.unit_id == UnitServicePeriod.unit_id),
-        Block.end_date > bindparam("start"),
-        Block.start_date < bindparam("end"),
-    )
-    .group_by(Block.reason)
+BLOCK_OVERLAPS = select(
+    Block.reason, func.greatest(OVERLAP_END - OVERLAP_START, 0).label("night_count")
+).where(
+    Block.property_id == ANY_PROPERTY_IN_SCOPE,
+    UnitServicePeriod.property_id == ANY_PROPERTY_IN_SCOPE,
+    Block.end_date > bindparam("start"),
+    Block.start_date < bindparam("end"),
 )
+# One join with OR would compare every block with every unit of its property.
+BLOCKED_UNITS = union_all(
+    BLOCK_OVERLAPS.where(Block.unit_id == UnitServicePeriod.unit_id),
+    BLOCK_OVERLAPS.where(
+        Block.unit_id.is_(None), Block.property_id == UnitServicePeriod.property_id
+    ),
+).subquery()
+BLOCKED_NIGHTS_QUERY = select(
+    BLOCKED_UNITS.c.reason, func.sum(BLOCKED_UNITS.c.night_count)
+).group_by(BLOCKED_UNITS.c.reason)
 
 
 async def load_channel_sales(

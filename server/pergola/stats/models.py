@@ -8,7 +8,8 @@ Index(
     "bookings_analytics_idx",
     Booking.property_id,
     Booking.check_in,
-    postgresql_include=["check_out", "status", "room_revenue", "booked_on", "cancelled_on"],
+    Booking.check_out,
+    postgresql_include=["status", "room_revenue", "booked_on", "cancelled_on"],
 )
 
 # Every supported date. Joining it lets a date filter on `daily_stats` reach the service periods.
@@ -23,4 +24,5 @@ daily_stats = table(
     column("nights_sold", Integer),
     column("room_revenue", Numeric),
     column("nights_blocked", Integer),
+    column("gbv", Numeric),
 )

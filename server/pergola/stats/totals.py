@@ -1,7 +1,6 @@
 """Reads `Totals` from the `daily_stats` view, by date or by property."""
 
 from collections.abc import Sequence
-from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -60,23 +59,11 @@ async def execute_query(
     )
 
 
-STAT_SUMS = select(
-    *(
-        func.sum(daily_stats.c[name]).label(name)
-        for name in ("room_revenue", "nights_sold", "units_available", "nights_blocked")
-    )
-).where(match_scope_and_dates(daily_stats.c.property_id, daily_stats.c.date))
-
-SUMS_BY_DATE = STAT_SUMS.add_columns(daily_stats.c.date).group_by(daily_stats.c.date).subquery()
-GBV_BY_DATE = (
-    select(Booking.check_in, func.sum(Booking.room_revenue).label("gbv"))
-    .where(match_scope_and_dates(Booking.property_id, Booking.check_in), IS_COUNTED)
-    .group_by(Booking.check_in)
-    .subquery()
+STAT_SUMS = select(*(func.sum(daily_stats.c[name]).label(name) for name in Totals._fields)).where(
+    match_scope_and_dates(daily_stats.c.property_id, daily_stats.c.date)
 )
-DAILY_TOTALS_QUERY = select(
-    SUMS_BY_DATE, func.coalesce(GBV_BY_DATE.c.gbv, Decimal(0))
-).outerjoin_from(SUMS_BY_DATE, GBV_BY_DATE, GBV_BY_DATE.c.check_in == SUMS_BY_DATE.c.date)
+
+DAILY_TOTALS_QUERY = STAT_SUMS.add_columns(daily_stats.c.date).group_by(daily_stats.c.date)
 
 SUMS_BY_PROPERTY = (
     STAT_SUMS.add_columns(daily_stats.c.property_id).group_by(daily_stats.c.property_id).subquery()
@@ -96,14 +83,14 @@ async def load_daily_totals(
     daily_totals = {}
     for dates in merge_ranges(ranges):
         result = await execute_query(session, DAILY_TOTALS_QUERY, property_ids, dates)
-        for revenue, sold, available, blocked, day, gbv in result.all():
-            daily_totals[day] = Totals(revenue, sold, available, blocked, gbv)
+        for *sums, day in result.all():
+            daily_totals[day] = Totals(*sums)
     return daily_totals
 
 
 async def load_property_totals(
     session: AsyncSession, property_ids: Sequence[UUID], dates: DateRange
 ) -> list[PropertyTotals]:
-    """Return the properties in service during `dates`, highest revenue first, without GBV."""
+    """Return the properties in service during `dates`, highest revenue first."""
     result = await execute_query(session, PROPERTY_TOTALS_QUERY, property_ids, dates)
     return [PropertyTotals(property_id, name, Totals(*sums)) for *sums, property_id, name in result]

@@ -5,6 +5,7 @@ from icalendar import Calendar
 
 from pergola.properties.models import Unit
 from tests.factories import create_blocks, create_booking, read_json, transition_booking
+from tests.inventory_helpers import move_booking
 from tests.stats.reports import create_stay, set_date
 
 
@@ -81,8 +82,7 @@ async def test_move_out_and_back_leaves_the_gap_free(
     await transition_booking(owner, booking, "in_house")
     for target, day in ((other_unit, "2027-03-11"), (unit, "2027-03-12")):
         set_date(clock, day)
-        body = {"unit_id": target["id"], "from_date": day}
-        read_json(await owner.post(f"/bookings/{booking['id']}/move", json=body))
+        await move_booking(owner, booking, target, day)
 
     assert list_march_days(await get_events(anonymous, feed_url)) == [(12, 13)]
 

@@ -10,6 +10,7 @@ from tests.factories import (
     read_json,
     transition_booking,
 )
+from tests.inventory_helpers import move_booking
 from tests.stats.reports import create_stay, pick_values, set_date
 
 
@@ -76,8 +77,7 @@ async def test_moved_stay_has_one_row_per_unit(owner, unit, other_unit, clock):
     booking = await create_booking(owner, unit, room_revenue="100")
     await transition_booking(owner, booking, "in_house")
     set_date(clock, "2027-03-11")
-    body = {"unit_id": other_unit["id"], "from_date": "2027-03-11"}
-    read_json(await owner.post(f"/bookings/{booking['id']}/move", json=body))
+    await move_booking(owner, booking, other_unit, "2027-03-11")
 
     rows = await export_rows(owner)
 

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.factories import create_blocks, create_property, create_unit, read_json
+from tests.inventory_helpers import create_rooms, patch_property, patch_unit
 from tests.stats.reports import (
     create_stay,
     get_daily_revenue,
@@ -11,13 +12,9 @@ from tests.stats.reports import (
 )
 
 
-async def create_units(client, hotel, count, **fields):
-    return [await create_unit(client, hotel, name=f"{index}", **fields) for index in range(count)]
-
-
 async def test_portfolio_occupancy_divides_sums(owner, hotel):
-    hotel_units = await create_units(owner, hotel, 14)
-    villa_units = await create_units(owner, await create_property(owner), 6)
+    hotel_units = await create_rooms(owner, hotel, 14)
+    villa_units = await create_rooms(owner, await create_property(owner), 6)
     for unit in hotel_units[:8] + villa_units[:1]:
         await create_stay(owner, unit, "2027-03-10", "2027-03-11")
 
@@ -25,12 +22,12 @@ async def test_portfolio_occupancy_divides_sums(owner, hotel):
 
 
 async def test_deactivating_units_keeps_past_occupancy(owner, hotel):
-    units = await create_units(owner, hotel, 14, in_service_from="2026-06-01")
+    units = await create_rooms(owner, hotel, 14, in_service_from="2026-06-01")
     for unit in units:
         await create_stay(owner, unit, "2026-06-01", "2026-06-25")
 
     for unit in units[:4]:
-        read_json(await owner.patch(f"/units/{unit['id']}", json={"active": False}))
+        read_json(await patch_unit(owner, unit, active=False))
 
     assert (await get_daily_revenue(owner, "2026-06"))["total"]["occupancy"] == 0.8
 
@@ -39,7 +36,7 @@ async def test_archiving_a_property_keeps_its_past_figures(owner, hotel, unit):
     await create_stay(owner, unit, "2027-02-01", "2027-02-15")
     expected = await get_daily_revenue(owner, "2027-02")
 
-    read_json(await owner.patch(f"/properties/{hotel['id']}", json={"active": False}))
+    read_json(await patch_property(owner, hotel, active=False))
 
     assert await get_daily_revenue(owner, "2027-02") == expected
 
@@ -59,7 +56,7 @@ async def test_past_stay_backdates_the_units_that_opened_together(owner, unit, o
 
 
 async def test_occupancy_is_also_reported_including_blocked_nights(owner, hotel):
-    units = await create_units(owner, hotel, 14, in_service_from="2027-02-09")
+    units = await create_rooms(owner, hotel, 14, in_service_from="2027-02-09")
     await create_blocks(owner, hotel, units[:4], start_date="2027-02-09", end_date="2027-03-11")
     for unit in units[4:12]:
         await create_stay(owner, unit, "2027-02-09", "2027-03-11")

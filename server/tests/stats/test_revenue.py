@@ -1,6 +1,6 @@
 import pytest
 
-from tests.factories import create_booking, create_property, create_unit
+from tests.factories import create_booking, create_property, create_unit, read_json
 from tests.stats.reports import create_stay, get_daily_revenue, get_monthly_revenue, pick_values
 
 
@@ -100,3 +100,13 @@ async def test_invalid_parameter_is_named(owner, path, field, value):
     response = await owner.get(path, params={field: value})
 
     assert (response.status_code, list(response.json()["fields"])) == (422, [field])
+
+
+async def test_gbv_follows_an_edited_check_in_and_amount(owner, unit):
+    booking = await create_stay(owner, unit, "2027-03-30", "2027-04-03", "400")
+    body = {"version": booking["version"], "check_in": "2027-04-01", "room_revenue": "250"}
+    read_json(await owner.patch(f"/bookings/{booking['id']}", json=body))
+
+    months = (await get_monthly_revenue(owner))["months"]
+
+    assert [month["gbv"] for month in months[2:4]] == ["0.00", "250.00"]
