@@ -22,7 +22,10 @@ body {
   color: var(--text);
   font:
     1rem/1.45 Inter,
-    system-ui,
+    -apple-system,
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 
@@ -98,10 +101,11 @@ input[aria-invalid='true'] {
   text-indent: 0.35em;
 }
 
+::selection {
+  background: var(--action-tint);
+}
+
 #code::placeholder {
-  ::selection {
-    background: var(--action-tint);
-  }
   color: var(--input-border);
 }
 
