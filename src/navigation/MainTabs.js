@@ -13,6 +13,8 @@ import { ROUTES } from './routes';
 const Tab = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 56;
+// Lets a label extend into its tab's padding, which the longest ones need on a 320-point screen.
+const LABEL_STYLE = { minWidth: 64 };
 const TABS = [
   { name: ROUTES.dashboard, component: DashboardScreen, icon: 'stats-chart' },
   { name: ROUTES.frontDesk, component: FrontDeskScreen, icon: 'key' },
@@ -37,7 +39,8 @@ function createTabOptions(icon, title) {
         tone={getTone(focused)}
         allowFontScaling={false}
         numberOfLines={1}
-        className="-mx-1"
+        align="center"
+        style={LABEL_STYLE}
       >
         {title}
       </AppText>

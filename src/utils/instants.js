@@ -16,8 +16,3 @@ export function formatTime(instant, zone) {
 export function formatDateTime(instant, zone) {
   return moment.tz(instant, zone).format('D MMM, HH:mm');
 }
-
-export function getMillisecondsUntilMidnight(instant, zone) {
-  const localTime = moment.tz(instant, zone);
-  return localTime.clone().add(1, 'day').startOf('day').diff(localTime);
-}
