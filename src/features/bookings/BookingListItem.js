@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,12 +6,13 @@ import { formatDateRange } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 import { useMoneyFormatter, useToday } from '../session/sessionHooks';
 import { BookingStatusPill } from './BookingStatusPill';
+import { memoizeBookingRow } from './memoizeBookingRow';
 
 /**
  * A booking in a list. `amount` and `unitName` replace the booking's own, for one night of a stay.
  * `onPress` receives the booking, so that one stable function serves every row.
  */
-export const BookingListItem = memo(function BookingListItem({
+export const BookingListItem = memoizeBookingRow(function BookingListItem({
   booking,
   onPress,
   amount = booking.room_revenue,

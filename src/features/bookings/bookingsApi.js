@@ -1,7 +1,6 @@
 import { baseApi, INVENTORY_TAGS } from '../../api/baseApi';
 
 /** @typedef {import('../../api/baseApi').Schemas['BookingSummary']} Booking */
-/** @typedef {import('../../api/baseApi').Schemas['BookingDetail']} BookingDetail */
 
 function createCommand(build, command) {
   return build.mutation({
@@ -10,7 +9,7 @@ function createCommand(build, command) {
   });
 }
 
-export const bookingsApi = baseApi.injectEndpoints({
+const bookingsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getBooking: build.query({
       query: (id) => ({ url: `/bookings/${id}` }),
@@ -39,5 +38,12 @@ export const bookingsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useGetBookingQuery, useGetAvailabilityQuery, useSaveBookingMutation, useMoveBookingMutation } =
-  bookingsApi;
+export const {
+  useGetBookingQuery,
+  useGetAvailabilityQuery,
+  useSaveBookingMutation,
+  useTransitionBookingMutation,
+  useUndoTransitionMutation,
+  useMoveBookingMutation,
+  useDeleteBookingMutation,
+} = bookingsApi;
