@@ -34,7 +34,11 @@ export const FrontDeskCard = memoizeBookingRow(function FrontDeskCard({ booking,
 
   return (
     <Card role="listitem" padding="none">
-      <Pressable role="button" onPress={() => onAction('open', booking)} className="gap-1 px-4 pb-3 pt-3.5 active:opacity-60">
+      <Pressable
+        role="button"
+        onPress={() => onAction('open', booking)}
+        className="gap-1 px-4 pb-3 pt-3.5 active:opacity-60"
+      >
         <View className="flex-row items-start gap-2">
           <AppText variant="cardTitle" numberOfLines={2} className="mt-0.5 flex-1">
             {booking.guest_name}
@@ -49,7 +53,9 @@ export const FrontDeskCard = memoizeBookingRow(function FrontDeskCard({ booking,
           <IconText icon="people-outline">{formatGuestCount(booking)}</IconText>
           {status === 'in_house' && checkOut >= today ? (
             <IconText icon="log-out-outline">
-              {checkOut === today ? t('leavesToday') : t('leavesOn', { date: formatDate(checkOut, 'short', today) })}
+              {checkOut === today
+                ? t('leavesToday')
+                : t('leavesOn', { date: formatDate(checkOut, 'short', today) })}
             </IconText>
           ) : null}
         </View>

@@ -16,7 +16,15 @@ const EMPTY_ICONS = {
 const INITIAL_ROW_COUNT = 6;
 
 /** The bookings of `frontDesk[listName]`, followed by the owner stays that belong with them. */
-export function FrontDeskList({ frontDesk, listName, header, emptyAction, pendingActions, onAction, onRefresh }) {
+export function FrontDeskList({
+  frontDesk,
+  listName,
+  header,
+  emptyAction,
+  pendingActions,
+  onAction,
+  onRefresh,
+}) {
   const { t } = useTranslation('frontDesk');
   const refreshProps = usePullToRefresh(onRefresh);
   const ownerStays = frontDesk[OWNER_STAY_LISTS[listName]] ?? [];

@@ -13,7 +13,11 @@ export function OwnerStayRow({ stay }) {
   const today = useToday();
 
   function openBlock() {
-    navigateToTab(navigation, ROUTES.calendar, { blockId: stay.id, propertyId: stay.property_id, date: stay.start_date });
+    navigateToTab(navigation, ROUTES.calendar, {
+      blockId: stay.id,
+      propertyId: stay.property_id,
+      date: stay.start_date,
+    });
   }
 
   return (

@@ -44,7 +44,10 @@ export function BookingButtons({ booking, secondaryAction, pendingAction, onActi
       ) : null}
       {secondaryAction && renderWriteButton(secondaryAction, { variant: 'secondary' })}
       {primaryAction &&
-        renderWriteButton(primaryAction, { variant: isLeavingLater ? 'secondary' : 'primary', className: 'grow' })}
+        renderWriteButton(primaryAction, {
+          variant: isLeavingLater ? 'secondary' : 'primary',
+          className: 'grow',
+        })}
     </ButtonRow>
   );
 }

@@ -44,7 +44,10 @@ export function ExtendSheet({ initialBooking, onClose }) {
     {
       value: 'same_rate',
       label: t('extend.sameRate'),
-      description: t('extend.nightsAtRate', { count: toNightCount, rate: formatAmount(booking.nightly_rate) }),
+      description: t('extend.nightsAtRate', {
+        count: toNightCount,
+        rate: formatAmount(booking.nightly_rate),
+      }),
       amount: prorateAmount(booking.room_revenue, { fromNightCount, toNightCount, precision }),
     },
     {

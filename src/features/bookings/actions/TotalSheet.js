@@ -22,7 +22,10 @@ function TotalOption({ label, description, amount, selected, onPress }) {
       onPress={onPress}
       className={`min-h-14 flex-row items-center gap-2.5 rounded-row border px-3 py-2 active:opacity-70 ${colorClasses}`}
     >
-      <Icon name={selected ? 'radio-button-on' : 'radio-button-off'} tone={selected ? 'action' : 'mutedText'} />
+      <Icon
+        name={selected ? 'radio-button-on' : 'radio-button-off'}
+        tone={selected ? 'action' : 'mutedText'}
+      />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink">
           <AppText variant="rowTitle">{label}</AppText>
@@ -57,7 +60,10 @@ export function TotalSheet({ form, options, submitLabel, onSubmit, onClose, chil
   async function submitTotal({ total_option: selectedValue, typed_total: typedTotal }) {
     const option = options.find(({ value }) => value === selectedValue);
     setError(null);
-    await onSubmit(option?.amount ?? parseAmount(typedTotal, organisation.currency_precision)).then(onClose, setError);
+    await onSubmit(option?.amount ?? parseAmount(typedTotal, organisation.currency_precision)).then(
+      onClose,
+      setError,
+    );
   }
 
   const footer = (
@@ -78,7 +84,12 @@ export function TotalSheet({ form, options, submitLabel, onSubmit, onClose, chil
       <View role="radiogroup" aria-label={t('total.label')} className="gap-2">
         <AppText variant="label">{t('total.label')}</AppText>
         {[...options, { value: TYPED_TOTAL, label: t('total.typed') }].map(({ value, ...option }) => (
-          <TotalOption key={value} selected={value === field.value} onPress={() => field.onChange(value)} {...option} />
+          <TotalOption
+            key={value}
+            selected={value === field.value}
+            onPress={() => field.onChange(value)}
+            {...option}
+          />
         ))}
       </View>
       {field.value === TYPED_TOTAL ? (

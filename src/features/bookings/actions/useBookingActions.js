@@ -14,7 +14,15 @@ import { useBookingWrites } from './useBookingWrites';
 import { usePendingActions } from './usePendingActions';
 
 const SHEETS = { check_out: EarlyCheckOutSheet, extend: ExtendSheet };
-const COPIED_FIELDS = ['guest_name', 'guest_phone', 'guest_email', 'check_in', 'check_out', 'property_id', 'channel'];
+const COPIED_FIELDS = [
+  'guest_name',
+  'guest_phone',
+  'guest_email',
+  'check_in',
+  'check_out',
+  'property_id',
+  'channel',
+];
 
 function copyGuestAndDates(booking) {
   return Object.fromEntries(COPIED_FIELDS.map((field) => [field, booking[field] ?? '']));

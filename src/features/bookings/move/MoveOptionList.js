@@ -41,10 +41,14 @@ export function MoveOptionList({ options, header, disabled, onSelect, onRefresh 
       sections={sections}
       keyExtractor={({ unit }) => unit.id}
       renderItem={({ item }) => <MoveOptionRow option={item} disabled={disabled} onSelect={onSelect} />}
-      renderSectionHeader={({ section }) => <SectionHeader variant="muted" title={t(`move.sections.${section.key}`)} />}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader variant="muted" title={t(`move.sections.${section.key}`)} />
+      )}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={header}
-      ListEmptyComponent={<EmptyState icon="bed-outline" title={t('move.empty.title')} message={t('move.empty.message')} />}
+      ListEmptyComponent={
+        <EmptyState icon="bed-outline" title={t('move.empty.title')} message={t('move.empty.message')} />
+      }
       contentContainerStyle={CONTENT_STYLE}
       {...refreshProps}
     />

@@ -37,7 +37,11 @@ export function MovePicker({ booking, onMoved }) {
     });
     if (!isConfirmed) return;
 
-    const result = await moveBooking({ id: booking.id, unit_id: unit.id, swap_booking_id: occupant?.booking_id });
+    const result = await moveBooking({
+      id: booking.id,
+      unit_id: unit.id,
+      swap_booking_id: occupant?.booking_id,
+    });
     if (result.error) return;
     playSuccessHaptic();
     displayToast({ message: t(`move.${kind}.result`, values) });

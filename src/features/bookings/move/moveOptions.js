@@ -28,7 +28,8 @@ function listOccupants(unit, booking, dates) {
 
 function classifyUnit(unit, { booking, dates, freeUnitIds }) {
   if (unit.max_guests < booking.adults + booking.children) return { kind: 'unavailable', reason: 'tooSmall' };
-  if (unit.blocks.some((block) => overlapsDates(block, dates))) return { kind: 'unavailable', reason: 'blocked' };
+  if (unit.blocks.some((block) => overlapsDates(block, dates)))
+    return { kind: 'unavailable', reason: 'blocked' };
 
   const occupants = listOccupants(unit, booking, dates);
   if (occupants.length === 0 && freeUnitIds.has(unit.id)) return { kind: 'free' };

@@ -18,7 +18,11 @@ function FieldValues({ booking, fields }) {
   return fields
     .filter((field) => booking[field])
     .map((field) => (
-      <LabeledValue key={field} label={t(`fields.${field}`)} value={formatFieldValue(field, booking[field], organisation)} />
+      <LabeledValue
+        key={field}
+        label={t(`fields.${field}`)}
+        value={formatFieldValue(field, booking[field], organisation)}
+      />
     ));
 }
 
@@ -65,7 +69,10 @@ export function BookingCards({ booking, onAction }) {
       <UndoNotice booking={booking} onAction={onAction} />
       {booking.segments.length > 0 ? <SegmentsCard segments={booking.segments} /> : null}
       <Card>
-        <FieldValues booking={booking} fields={['room_revenue', 'nightly_rate', 'channel', 'external_reference']} />
+        <FieldValues
+          booking={booking}
+          fields={['room_revenue', 'nightly_rate', 'channel', 'external_reference']}
+        />
         <LabeledValue label={t('fields.guests')} value={formatGuestCount(booking)} />
         <FieldValues booking={booking} fields={['guest_phone', 'guest_email', 'booked_on']} />
       </Card>

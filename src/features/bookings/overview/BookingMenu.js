@@ -54,7 +54,12 @@ export function BookingMenu({ booking, onAction }) {
           onPress={() => onAction(editAction, booking)}
         />
       ) : null}
-      <IconButton icon="ellipsis-horizontal" label={t('common:actions.more')} onPress={menu.open} className="-mr-1" />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common:actions.more')}
+        onPress={menu.open}
+        className="-mr-1"
+      />
       <ActionMenuSheet
         visible={menu.isOpen}
         onClose={menu.close}
