@@ -13,20 +13,26 @@ const VALUE_VARIANTS = {
 // A value longer than each of these lengths takes the next smaller variant.
 const VALUE_LENGTH_THRESHOLDS = { regular: [11, 14, 17, 20], narrow: [8, 11, 13, 15] };
 
-function MetricDelta({ text, direction, isFavorable = direction === 'up' }) {
+export function MetricDelta({ text, accessibilityLabel, direction, isFavorable = direction === 'up' }) {
   const changeTone = isFavorable ? 'positive' : 'danger';
   const tone = direction === 'flat' ? 'mutedText' : changeTone;
   return (
     <View className="flex-row items-center gap-1">
       <Icon name={DELTA_ICONS[direction]} size={13} tone={tone} />
-      <AppText variant="caption" weight="semibold" tone={tone} className="shrink">
+      <AppText
+        aria-label={accessibilityLabel}
+        variant="caption"
+        weight="semibold"
+        tone={tone}
+        className="shrink"
+      >
         {text}
       </AppText>
     </View>
   );
 }
 
-function MetricContent({ label, value, caption, icon, delta, size = 'regular' }) {
+function MetricContent({ label, value, caption, icon, trailingIcon, delta, size = 'regular' }) {
   const thresholds = VALUE_LENGTH_THRESHOLDS[useIsNarrowScreen() ? 'narrow' : 'regular'];
   const variantIndex = thresholds.filter((length) => String(value).length > length).length;
   return (
@@ -36,6 +42,7 @@ function MetricContent({ label, value, caption, icon, delta, size = 'regular' })
         <AppText variant="secondary" tone="mutedText" className="shrink">
           {label}
         </AppText>
+        {trailingIcon ? <Icon name={trailingIcon} size={14} tone="mutedText" /> : null}
       </View>
       <AppText
         variant={VALUE_VARIANTS[size][variantIndex]}

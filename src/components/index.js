@@ -10,7 +10,7 @@ export { Icon, IconDisc, IconText } from './Icon';
 export { IconButton } from './IconButton';
 export { LabeledValue } from './LabeledValue';
 export { ListRow } from './ListRow';
-export { Metric, MetricCard } from './Metric';
+export { Metric, MetricCard, MetricDelta } from './Metric';
 export { ProgressBar } from './ProgressBar';
 export { SectionHeader } from './SectionHeader';
 export { StatusPill } from './StatusPill';

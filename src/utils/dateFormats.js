@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import { DAYS_PER_WEEK, getDayOfMonth, getMonth } from './dates';
+import { addDays, DAYS_PER_WEEK, getDayOfMonth, getMonth } from './dates';
 
 const DATE_PATTERNS = {
   short: 'D MMM',
@@ -34,6 +34,11 @@ export function formatDateRange(startDate, endDate, today = startDate) {
   if (startDate === endDate) return endText;
   if (getMonth(startDate) === getMonth(endDate)) return `${getDayOfMonth(startDate)}–${endText}`;
   return `${formatDate(startDate, 'short')} – ${endText}`;
+}
+
+/** Formats the nights of an API range, whose `end_date` is exclusive: "1–31 Jan". */
+export function formatNightRange({ start_date: startDate, end_date: endDate }, today) {
+  return formatDateRange(startDate, addDays(endDate, -1), today);
 }
 
 export function formatMonth(month, style = 'long') {

@@ -10,13 +10,21 @@ import { useIsOffline } from './connectivityHooks';
  *
  * It reads `currentData`, which survives a refetch but never belongs to other arguments, such as the
  * previous scope. A failed refetch keeps the content, unless the record is gone or no longer accessible.
+ * `className` styles the offline and error states.
  */
-export function QueryView({ query: { currentData, error, refetch }, skeleton, children }) {
+export function QueryView({ query: { currentData, error, refetch }, skeleton, className, children }) {
   const { t } = useTranslation('session');
   const isOffline = useIsOffline();
 
   if (error && isAccessError(error)) {
-    return <ErrorState title={t('unavailable')} message={getErrorMessage(error)} onRetry={refetch} />;
+    return (
+      <ErrorState
+        title={t('unavailable')}
+        message={getErrorMessage(error)}
+        onRetry={refetch}
+        className={className}
+      />
+    );
   }
   if (currentData !== undefined) return children(currentData);
   if (isOffline) {
@@ -27,8 +35,13 @@ export function QueryView({ query: { currentData, error, refetch }, skeleton, ch
         message={t(error?.code === 'timeout' ? 'errors:codes.timeout' : 'offline.message')}
         actionLabel={t('common:actions.retry')}
         onAction={refetch}
+        className={className}
       />
     );
   }
-  return error ? <ErrorState message={getErrorMessage(error)} onRetry={refetch} /> : skeleton;
+  return error ? (
+    <ErrorState message={getErrorMessage(error)} onRetry={refetch} className={className} />
+  ) : (
+    skeleton
+  );
 }

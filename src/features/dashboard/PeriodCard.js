@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Card, Metric, SectionHeader, Skeleton } from '../../components';
+import { ROUTES } from '../../navigation/routes';
+import { formatNightRange } from '../../utils/dateFormats';
+import { formatNumber } from '../../utils/numbers';
+import { QueryView } from '../connectivity/QueryView';
+import { describeChange } from '../performance/changeDescriptions';
+import { PeriodControl } from '../performance/PeriodControl';
+import { useMetricExplanation } from '../performance/useMetricExplanation';
+import { useMoneyFormatter } from '../session/sessionHooks';
+import { PeriodFiguresSkeleton } from './DashboardSkeleton';
+import { OccupancyTrend } from './OccupancyTrend';
+
+function PeriodTotals({ stats: { period, period_to_date: periodToDate, change, today } }) {
+  const { t } = useTranslation('dashboard');
+  const formatAmount = useMoneyFormatter();
+  const { explainMetric, explanationSheet } = useMetricExplanation();
+  // The totals include nights booked ahead, but the changes cover only the elapsed dates.
+  const coverage = periodToDate.end_date < period.end_date ? 'elapsedDates' : 'wholePeriod';
+  const totals = { gbv: formatAmount(period.gbv), nights_sold: formatNumber(period.nights_sold) };
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row gap-3">
+        {Object.entries(totals).map(([metric, value]) => (
+          <Metric
+            key={metric}
+            label={t(`performance:metrics.${metric}.label`)}
+            value={value}
+            delta={change && describeChange(change[metric], { context: coverage })}
+            onPress={() => explainMetric(metric)}
+            className="flex-1"
+          />
+        ))}
+      </View>
+      {change ? (
+        <AppText variant="caption" tone="mutedText">
+          {t(`comparisonNote.${coverage}`, { dates: formatNightRange(periodToDate, today) })}
+        </AppText>
+      ) : null}
+      {explanationSheet}
+    </View>
+  );
+}
+
+export function PeriodCard({ period, onChangePeriod, query }) {
+  const { t } = useTranslation('dashboard');
+  const navigation = useNavigation();
+  // Holding the last height while another period loads keeps the cards below from moving.
+  const [contentHeight, setContentHeight] = useState(0);
+  const skeleton = (
+    <Skeleton>
+      <PeriodFiguresSkeleton minHeight={contentHeight} />
+    </Skeleton>
+  );
+
+  return (
+    <Card padding="none" className="gap-1.5 px-4 pb-3 pt-2.5">
+      <PeriodControl period={period} onChange={onChangePeriod} />
+      <QueryView query={query} skeleton={skeleton}>
+        {(stats) => (
+          <View className="gap-2" onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>
+            <SectionHeader
+              variant="muted"
+              title={formatNightRange(stats.period, stats.today)}
+              actionLabel={t('performance:title')}
+              onAction={() => navigation.navigate(ROUTES.performance, { period })}
+            />
+            <PeriodTotals stats={stats} />
+            <OccupancyTrend stats={stats} />
+          </View>
+        )}
+      </QueryView>
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, BottomSheet } from '../../components';
+import { useDisclosure } from '../../hooks/useDisclosure';
+
+/** `explainMetric(metric)` opens `explanationSheet`. `metric` is a key of `performance:metrics`. */
+export function useMetricExplanation() {
+  const { t } = useTranslation('performance');
+  const sheet = useDisclosure();
+  // The metric outlives `isOpen`, so the text stays while the sheet slides away.
+  const [metric, setMetric] = useState('room_revenue');
+
+  function explainMetric(nextMetric) {
+    setMetric(nextMetric);
+    sheet.open();
+  }
+
+  const explanationSheet = (
+    <BottomSheet visible={sheet.isOpen} title={t(`metrics.${metric}.label`)} onClose={sheet.close}>
+      <AppText variant="control" tone="secondaryText" className="pb-2">
+        {t(`metrics.${metric}.explanation`)}
+      </AppText>
+    </BottomSheet>
+  );
+  return { explainMetric, explanationSheet };
+}
