@@ -1,5 +1,49 @@
-import { StackScreen } from '../components';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormScreen, Skeleton, SkeletonBlock } from '../components';
+import { BookingForm } from '../features/bookingEditor/BookingForm';
+import { useGetBookingQuery } from '../features/bookings/bookingsApi';
+import { QueryView } from '../features/connectivity/QueryView';
+import { usePropertiesQuery } from '../features/scope/scopeApi';
+import { ScopeGate } from '../features/scope/ScopeGate';
+
+const SKELETON_FIELD_COUNT = 6;
+
+function FormSkeleton() {
+  return (
+    <Skeleton className="gap-4">
+      {Array.from({ length: SKELETON_FIELD_COUNT }, (_, index) => (
+        <View key={index} className="gap-2">
+          <SkeletonBlock className="h-3.5 w-24" />
+          <SkeletonBlock className="h-[46px]" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
 
 export function BookingEditorScreen({ navigation, route }) {
-  return <StackScreen title={route.name} onBack={navigation.goBack} />;
+  const { t } = useTranslation('bookingEditor');
+  const { bookingId, initialValues } = route.params ?? {};
+  const propertiesQuery = usePropertiesQuery();
+  const bookingQuery = useGetBookingQuery(bookingId ?? skipToken);
+  const properties = propertiesQuery.currentData;
+  const booking = bookingQuery.currentData;
+  const title = t(bookingId ? 'titles.edit' : 'titles.create');
+
+  // A failed refetch keeps `currentData`, so the form and what was typed stay on screen.
+  if (properties && (bookingId ? booking : properties.some(({ active }) => active))) {
+    return (
+      <BookingForm title={title} booking={booking} initialValues={initialValues} properties={properties} />
+    );
+  }
+  return (
+    <FormScreen title={title} onClose={navigation.goBack}>
+      <QueryView query={properties && bookingId ? bookingQuery : propertiesQuery} skeleton={<FormSkeleton />}>
+        {() => <ScopeGate />}
+      </QueryView>
+    </FormScreen>
+  );
 }

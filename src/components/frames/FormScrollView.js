@@ -1,13 +1,14 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 
 // Leaves room under the focused input for its hint or error.
 const INPUT_MARGIN = 40;
 
 /** A scroll view that keeps the focused input visible when the keyboard reduces its height. */
-export function FormScrollView(scrollViewProps) {
+export function FormScrollView({ ref, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
   const scrollOffset = useRef(0);
+  useImperativeHandle(ref, () => scrollViewRef.current, []);
 
   useEffect(() => {
     function revealFocusedInput() {

@@ -27,10 +27,14 @@ export function StackScreen({ footer, children, ...screenProps }) {
   );
 }
 
-export function FormScreen({ children, ...screenProps }) {
+export function FormScreen({ scrollViewRef, children, ...screenProps }) {
   return (
     <StackScreen {...screenProps}>
-      <FormScrollView className="bg-surface" contentContainerClassName="grow gap-3.5 px-4 pb-6 pt-3">
+      <FormScrollView
+        ref={scrollViewRef}
+        className="bg-surface"
+        contentContainerClassName="grow gap-3.5 px-4 pb-6 pt-3"
+      >
         {children}
       </FormScrollView>
     </StackScreen>

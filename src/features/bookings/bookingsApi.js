@@ -9,7 +9,7 @@ function createCommand(build, command) {
   });
 }
 
-const bookingsApi = baseApi.injectEndpoints({
+export const bookingsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getBooking: build.query({
       query: (id) => ({ url: `/bookings/${id}` }),

@@ -1,4 +1,5 @@
 import bookingEditor from './bookingEditor.json';
+import bookingFeed from './bookingFeed.json';
 import bookings from './bookings.json';
 import calendar from './calendar.json';
 import common from './common.json';
@@ -19,6 +20,7 @@ import team from './team.json';
 
 export const en = {
   bookingEditor,
+  bookingFeed,
   bookings,
   calendar,
   common,

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, displayToast, FormScreen, Notice } from '../../components';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { ROUTES } from '../../navigation/routes';
+import { useWriteDisabledReason } from '../connectivity/connectivityHooks';
+import { OfflineBanner } from '../connectivity/OfflineBanner';
+import { useFormDraft } from '../drafts/draftHooks';
+import { useScope } from '../scope/useScope';
+import { useToday } from '../session/sessionHooks';
+import { buildNewFormValues, toFormValues } from './bookingValues';
+import { ConcurrentEditNotice } from './ConcurrentEditNotice';
+import { ChannelField, EmailField, NotesField, RevenueField, StatusField } from './DetailFields';
+import { GuestCountFields } from './GuestCountFields';
+import { GuestFields } from './GuestFields';
+import { PropertyField } from './PropertyField';
+import { StayDatesField } from './StayDatesField';
+import { UnitField } from './UnitField';
+import { useBookingSubmission } from './useBookingSubmission';
+import { useErrorScrolling } from './useErrorScrolling';
+
+function useBookingForm({ booking, initialValues, properties }) {
+  const { scope } = useScope();
+  const today = useToday();
+  const [defaultValues] = useState(() =>
+    booking
+      ? toFormValues(booking)
+      : buildNewFormValues({ id: randomUUID(), initialValues, properties, scope, today }),
+  );
+  const form = useForm({ defaultValues });
+  useFormDraft(form);
+  return form;
+}
+
+function BookingFields({ form, properties, submission, onGuestCountLayout }) {
+  const { baseline, conflictError, clearConflict } = submission;
+  const fieldProps = { form, properties, baseline };
+  return (
+    <>
+      <PropertyField form={form} properties={properties} onChange={clearConflict} />
+      <StayDatesField form={form} isNew={!baseline} onChange={clearConflict} />
+      <UnitField {...fieldProps} conflictError={conflictError} onChange={clearConflict} />
+      <GuestFields form={form} baseline={baseline} />
+      <GuestCountFields {...fieldProps} onLayout={onGuestCountLayout} />
+      <RevenueField form={form} />
+      <EmailField form={form} />
+      <ChannelField form={form} />
+      {baseline ? null : <StatusField form={form} />}
+    </>
+  );
+}
+
+/** Edits `booking`, or without one creates a booking from `initialValues`. */
+export function BookingForm({ title, booking, initialValues, properties }) {
+  const { t } = useTranslation('bookingEditor');
+  const navigation = useNavigation();
+  const disabledReason = useWriteDisabledReason();
+  const form = useBookingForm({ booking, initialValues, properties });
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const { discardDialog, allowLeaving } = useDiscardConfirmation(isDirty);
+  const { scrollViewRef, scrollToTop, scrollToErrors, recordGuestCountLayout } = useErrorScrolling();
+  const submission = useBookingSubmission({ form, booking, onSaved: openDetail, onRefused: revealRefusal });
+  const isCancelled = submission.baseline?.status === 'cancelled';
+
+  function openDetail(savedBooking, values) {
+    // No transition leads back to pending, so a retry cannot undo an earlier attempt's status.
+    const isStatusIgnored = savedBooking.status !== values.status;
+    displayToast(
+      isStatusIgnored
+        ? { type: 'info', message: t('alreadyConfirmed') }
+        : { type: 'success', message: t('saved') },
+    );
+    allowLeaving();
+    if (booking) navigation.goBack();
+    else navigation.replace(ROUTES.bookingOverview, { bookingId: savedBooking.id });
+  }
+
+  function revealRefusal(error) {
+    if (!error || error.conflict) scrollToTop();
+    else scrollToErrors(error.fields ?? {});
+  }
+
+  const footer = (
+    <>
+      {errors.root?.server ? <Notice message={errors.root.server.message} /> : null}
+      <Button
+        label={t('save')}
+        loading={isSubmitting}
+        disabledReason={disabledReason}
+        onPress={form.handleSubmit(submission.submitValues, scrollToErrors)}
+      />
+    </>
+  );
+
+  return (
+    <FormScreen
+      title={isCancelled ? t('titles.notes') : title}
+      onClose={navigation.goBack}
+      banner={<OfflineBanner />}
+      footer={footer}
+      scrollViewRef={scrollViewRef}
+    >
+      {submission.concurrentEdit ? <ConcurrentEditNotice {...submission.concurrentEdit} /> : null}
+      {isCancelled ? (
+        <Notice tone="neutral" message={t('errors:codes.booking_cancelled')} />
+      ) : (
+        <BookingFields
+          form={form}
+          properties={properties}
+          submission={submission}
+          onGuestCountLayout={recordGuestCountLayout}
+        />
+      )}
+      <NotesField form={form} />
+      {discardDialog}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
+
+import {
+  LIST_CONTENT_STYLE_WITH_FLOATING_BUTTON,
+  Notice,
+  SectionHeader,
+  SkeletonList,
+} from '../../components';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { ROUTES } from '../../navigation/routes';
+import { formatDate } from '../../utils/dateFormats';
+import { countNights } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { BookingListItem } from '../bookings/BookingListItem';
+import { useIsOffline } from '../connectivity/connectivityHooks';
+import { useToday } from '../session/sessionHooks';
+import { useFeedPaging } from './useFeedPaging';
+
+// Rows and headers carry their own spacing, so that a sticky header covers the full width.
+const CONTENT_STYLE = { flexGrow: 1, paddingBottom: LIST_CONTENT_STYLE_WITH_FLOATING_BUTTON.paddingBottom };
+const MOUNTED_VIEWPORT_COUNT = 7;
+const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+function DateHeader({ date }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const relativeDayKey = RELATIVE_DAY_KEYS[countNights(today, date)];
+  const title = joinDetails([relativeDayKey && t(relativeDayKey), formatDate(date, 'weekday', today)]);
+  return <SectionHeader variant="muted" title={title} className="bg-pageBackground px-4 py-2" />;
+}
+
+function renderSectionHeader({ section }) {
+  return <DateHeader date={section.key} />;
+}
+
+function NextPageStatus({ query }) {
+  const { t } = useTranslation('bookingFeed');
+  const isOffline = useIsOffline();
+  if (!query.currentData.pages.at(-1).next_cursor) return null;
+  if (isOffline) return <Notice tone="neutral" message={t('nextPage.offline')} className="mx-4" />;
+  if (!query.isError) return <SkeletonList rowCount={2} className="mx-4" />;
+  return (
+    <Notice
+      message={t('nextPage.failed')}
+      actionLabel={t('common:actions.retry')}
+      onAction={query.refetch}
+      className="mx-4"
+    />
+  );
+}
+
+export function FeedList({ query, emptyState }) {
+  const navigation = useNavigation();
+  const pagingProps = useFeedPaging(query);
+  const refreshProps = usePullToRefresh(query.refetch);
+  const openBooking = useCallback(
+    ({ id }) => navigation.navigate(ROUTES.bookingOverview, { bookingId: id }),
+    [navigation],
+  );
+  const renderItem = useCallback(
+    ({ item }) => <BookingListItem booking={item} onPress={openBooking} className="mx-4 mb-2.5" />,
+    [openBooking],
+  );
+
+  return (
+    <SectionList
+      testID="booking-feed"
+      renderItem={renderItem}
+      renderSectionHeader={renderSectionHeader}
+      stickySectionHeadersEnabled
+      initialNumToRender={20}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={CONTENT_STYLE}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      {...pagingProps}
+      {...refreshProps}
+    />
+  );
+}
