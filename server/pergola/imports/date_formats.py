@@ -1,7 +1,6 @@
 """Reads dates as people and spreadsheets spell them."""
 
 import re
-import unicodedata
 from collections.abc import Iterable
 from datetime import date, timedelta
 from functools import lru_cache
@@ -10,7 +9,7 @@ from typing import NamedTuple
 from babel.dates import get_day_names, get_month_names
 
 from pergola.imports.schemas import DateOrder
-from pergola.imports.text import normalize_keyword
+from pergola.imports.text import normalize_characters, normalize_keyword
 
 LANGUAGES = ("en", "en_GB", "es", "pt", "fr", "de", "it", "nl", "id")
 NAME_WIDTHS = ("wide", "abbreviated")
@@ -32,6 +31,8 @@ SERIAL_EPOCH = date(1899, 12, 30)
 SERIAL_PATTERN = re.compile(r"([0-9]{5})(?:[.,][0-9]+)?")
 COMPACT_PATTERN = re.compile(r"(20[0-9]{2})([0-9]{2})([0-9]{2})")
 TIME_PATTERN = re.compile(r"(?:T|,? +(?:at )?)[0-9]{1,2}:[0-9]{2}.*")
+# "10-14 Mar" is a range of days, not 10 March 2014.
+DAY_RANGE_PATTERN = re.compile(r"[0-9](?:st|nd|rd|th)? ?[-/] ?[0-9]{1,2}(?![0-9])")
 CJK_UNIT_PATTERN = re.compile("[年月日년월일]")
 TOKEN_PATTERN = re.compile(r"[0-9]+|[a-z]+")
 
@@ -56,7 +57,7 @@ def create_date(year: str, month: str | int, day: str) -> date | None:
 
 @lru_cache(maxsize=16384)
 def parse_date(text: str) -> DateReadings:
-    text = unicodedata.normalize("NFKC", text[:MAX_DATE_LENGTH])
+    text = normalize_characters(text[:MAX_DATE_LENGTH])
     text = CJK_UNIT_PATTERN.sub(" ", TIME_PATTERN.sub("", text))
     tokens = TOKEN_PATTERN.findall(normalize_keyword(text))
     numbers = [token for token in tokens if token.isdigit()]
@@ -71,9 +72,10 @@ def parse_date(text: str) -> DateReadings:
         value = create_date(*compact.groups())
     elif any(word not in MONTH_NUMBERS and word not in FILLER_WORDS for word in words):
         value = None
-    elif len(numbers) == 2 and months:
-        day, year = sorted(numbers, key=len)
-        value = create_date(year, months[-1], day)
+    elif months:
+        if len(numbers) == 2 and not DAY_RANGE_PATTERN.search(text):
+            day, year = sorted(numbers, key=len)
+            value = create_date(year, months[-1], day)
     elif len(numbers) == 3 and len(numbers[0]) == 4:
         value = create_date(*numbers)
     elif len(numbers) == 3:

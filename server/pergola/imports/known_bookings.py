@@ -1,7 +1,7 @@
 """Loads the organisation's bookings that a file's rows may repeat."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -17,7 +17,14 @@ from pergola.database import match_any
 from pergola.imports.rows import ParsedRow
 from pergola.imports.text import normalize_name
 
-IDENTITY_FIELDS = ("unit_id", "guest_name", "check_in", "check_out")
+# Each identifying field, and how to read its old value from an event's JSON.
+IDENTITY_FIELDS: dict[str, Callable[[str], object]] = {
+    "unit_id": UUID,
+    "guest_name": str,
+    "check_in": date.fromisoformat,
+    "check_out": date.fromisoformat,
+}
+BATCH_ROW_COUNT = 2000
 
 
 class Identity(NamedTuple):
@@ -42,8 +49,8 @@ class KnownBooking:
     room_revenue: Decimal
     status: BookingStatus
     # Earlier values are included, so that a file still matches a booking edited or moved since.
-    unit_ids: set[UUID]
-    identities: set[Identity]
+    unit_ids: tuple[UUID, ...]
+    identities: tuple[Identity, ...]
 
 
 async def load_known_bookings(
@@ -57,7 +64,7 @@ async def load_known_bookings(
         for reference in (text, text.partition("/")[0])
     }
     edits_by_booking_id = await load_identity_edits(session, org_id=org_id)
-    bookings = await session.execute(
+    bookings = await session.stream(
         select(
             Booking.id,
             Booking.reference,
@@ -76,10 +83,12 @@ async def load_known_bookings(
             ),
         )
         .order_by(Booking.check_in, Booking.id)
+        .execution_options(yield_per=BATCH_ROW_COUNT)
     )
     return [
         build_known_booking(booking._asdict(), edits_by_booking_id.get(booking.id, []))
-        for booking in bookings
+        async for batch in bookings.partitions()
+        for booking in batch
     ]
 
 
@@ -93,19 +102,23 @@ async def load_identity_edits(
         .where(
             Booking.org_id == org_id,
             Booking.version > 1,
-            BookingEvent.changes.has_any(array(IDENTITY_FIELDS)),
+            BookingEvent.changes.has_any(array(list(IDENTITY_FIELDS))),
         )
         .order_by(BookingEvent.version.desc())
     )
     edits_by_booking_id = defaultdict(list)
     for booking_id, changes in events:
-        old_values = {name: changes[name]["old"] for name in IDENTITY_FIELDS if name in changes}
+        old_values = {
+            name: parse_value(changes[name]["old"])
+            for name, parse_value in IDENTITY_FIELDS.items()
+            if name in changes
+        }
         edits_by_booking_id[booking_id].append(old_values)
     return edits_by_booking_id
 
 
 def build_known_booking(values: dict[str, Any], edits: list[dict[str, Any]]) -> KnownBooking:
-    versions = [{name: str(values[name]) for name in IDENTITY_FIELDS}]
+    versions = [values]
     for old_values in edits:
         versions.append(versions[-1] | old_values)
     return KnownBooking(
@@ -116,13 +129,9 @@ def build_known_booking(values: dict[str, Any], edits: list[dict[str, Any]]) -> 
         check_out=values["check_out"],
         room_revenue=values["room_revenue"],
         status=values["status"],
-        unit_ids={UUID(version["unit_id"]) for version in versions},
-        identities={
-            build_identity(
-                version["guest_name"],
-                date.fromisoformat(version["check_in"]),
-                date.fromisoformat(version["check_out"]),
-            )
+        unit_ids=tuple(version["unit_id"] for version in versions),
+        identities=tuple(
+            build_identity(version["guest_name"], version["check_in"], version["check_out"])
             for version in versions
-        },
+        ),
     )

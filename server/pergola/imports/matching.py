@@ -10,8 +10,8 @@ from uuid import UUID
 
 from pergola.bookings.models import COUNTED_STATUSES, BookingStatus
 from pergola.imports.known_bookings import Identity, KnownBooking, build_identity
-from pergola.imports.outcomes import Outcomes
-from pergola.imports.responses import ChangedRow, DuplicateRow, FieldDifference
+from pergola.imports.outcomes import Duplicate, Outcomes
+from pergola.imports.responses import ChangedRow, FieldDifference
 from pergola.imports.rows import ParsedRow
 from pergola.imports.units import UnitDirectory
 from pergola.money import format_amount
@@ -150,9 +150,13 @@ class BookingMatcher:
         self.matched_ids.add(booking.id)
         differences = list_differences(booking, combine_terms(rows), self.precision)
         for row in rows:
-            names = {"row_number": row.number, "guest_name": row.values.guest_name}
             if differences:
-                changed_row = ChangedRow(**names, booking_id=booking.id, differences=differences)
+                changed_row = ChangedRow(
+                    row_number=row.number,
+                    guest_name=row.values.guest_name,
+                    booking_id=booking.id,
+                    differences=differences,
+                )
                 self.outcomes.changed_rows.append(changed_row)
             else:
-                self.outcomes.duplicate_rows.append(DuplicateRow(**names, booking_id=booking.id))
+                self.outcomes.duplicates.append(Duplicate(row, booking_id=booking.id))

@@ -1,13 +1,13 @@
 """Reads amounts and counts in the world's number formats."""
 
 import re
-import unicodedata
 from collections.abc import Iterable
 from decimal import Decimal
 from functools import lru_cache
 from typing import NamedTuple
 
 from pergola.imports.schemas import DecimalSeparator
+from pergola.imports.text import normalize_characters
 
 MAX_NUMBER_LENGTH = 40
 AMOUNT_PATTERN = re.compile(r"([^0-9]*?)([0-9](?:[0-9.,' ]*[0-9])?)([^0-9]*)")
@@ -21,7 +21,6 @@ NUMBER_TEMPLATE = (
 POINT_NUMBER_PATTERN = re.compile(NUMBER_TEMPLATE.format(group=",", point="."))
 COMMA_NUMBER_PATTERN = re.compile(NUMBER_TEMPLATE.format(group=".", point=","))
 COUNT_PATTERN = re.compile(r"([0-9]{1,4})(?:[.,]0{1,2})?(?: ?[^\W\d]+)?")
-PUNCTUATION = str.maketrans({"\u2212": "-", "–": "-", "’": "'"})
 
 
 class AmountReadings(NamedTuple):
@@ -50,7 +49,7 @@ def parse_number(text: str, pattern: re.Pattern[str], *, is_negative: bool) -> D
 
 @lru_cache(maxsize=65536)
 def parse_amount(text: str) -> AmountReadings:
-    text = unicodedata.normalize("NFKC", text).translate(PUNCTUATION)
+    text = normalize_characters(text)
     match = AMOUNT_PATTERN.fullmatch(WHOLE_AMOUNT_MARK_PATTERN.sub(" ", text))
     if match is None or len(text) > MAX_NUMBER_LENGTH:
         return AmountReadings(None, None)
@@ -91,5 +90,5 @@ def infer_decimal_separator(texts: Iterable[str], precision: int) -> DecimalSepa
 @lru_cache(maxsize=1024)
 def parse_count(text: str) -> int | None:
     """Read "2", "2.0" or "2 nights"."""
-    match = COUNT_PATTERN.fullmatch(unicodedata.normalize("NFKC", text))
+    match = COUNT_PATTERN.fullmatch(normalize_characters(text))
     return int(match[1]) if match else None

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pergola.errors import FieldError
 from pergola.imports.records import Record
-from pergola.imports.responses import ChangedRow, DuplicateRow
+from pergola.imports.responses import ChangedRow
 from pergola.imports.rows import ParsedRow
 from pergola.imports.units import OrgUnit
 
@@ -35,6 +35,12 @@ class Refusal:
     conflicting_row_number: int | None = None
 
 
+class Duplicate(NamedTuple):
+    row: ParsedRow
+    booking_id: UUID | None = None
+    original_row_number: int | None = None
+
+
 class AcceptedRow(NamedTuple):
     row: ParsedRow
     unit: OrgUnit
@@ -43,7 +49,7 @@ class AcceptedRow(NamedTuple):
 @dataclass
 class Outcomes:
     accepted_rows: list[AcceptedRow] = field(default_factory=list)
-    duplicate_rows: list[DuplicateRow] = field(default_factory=list)
+    duplicates: list[Duplicate] = field(default_factory=list)
     changed_rows: list[ChangedRow] = field(default_factory=list)
     refusals: list[Refusal] = field(default_factory=list)
     skipped_count: int = 0

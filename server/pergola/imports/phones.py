@@ -1,25 +1,29 @@
 """Converts phone numbers to E.164."""
 
 import re
-import unicodedata
 from collections.abc import Collection
 from functools import cache
 
 import phonenumbers
 from babel.core import get_global
 
+from pergola.imports.text import normalize_characters
+
 # Shorter digit strings are national numbers far more often than international ones.
 MIN_INTERNATIONAL_DIGIT_COUNT = 11
 INTERNATIONAL_PREFIX_PATTERN = re.compile(r"^(?:tel:)?[( ]*(?:\+|00)", re.IGNORECASE)
-PHONE_PATTERN = re.compile(r"(?:tel:)?[0-9+()./ \u2010-\u2015-]{6,40}", re.IGNORECASE)
+PHONE_PATTERN = re.compile(r"(?:tel:)?[0-9+().,/ -]{6,40}", re.IGNORECASE)
 # A spreadsheet can store a phone as a number, and write it back with a decimal.
 DECIMAL_SUFFIX_PATTERN = re.compile(r"(?<=[0-9]{7})\.0$")
 
 
 def clean_phone(text: str) -> str:
     """Return the number as typed, or "" when `text` is something else."""
-    text = DECIMAL_SUFFIX_PATTERN.sub("", unicodedata.normalize("NFKC", text).removeprefix("'"))
-    return INTERNATIONAL_PREFIX_PATTERN.sub("+", text) if PHONE_PATTERN.fullmatch(text) else ""
+    text = DECIMAL_SUFFIX_PATTERN.sub("", normalize_characters(text).removeprefix("'"))
+    if not PHONE_PATTERN.fullmatch(text):
+        return ""
+    # `phonenumbers` would read what follows a thousands comma as an extension.
+    return INTERNATIONAL_PREFIX_PATTERN.sub("+", text).replace(",", "")
 
 
 # A file's numbers are read once to detect their format and again row by row.

@@ -59,6 +59,8 @@ def list_notices(
         row_numbers_by_code["rows_ignored"] = ignored_row_numbers
     if len(table.sheet_names) > 1:
         row_numbers_by_code["other_sheets"] = []
+    if table.has_legacy_encoding:
+        row_numbers_by_code["encoding_assumed"] = []
     return [
         ImportNotice(code=code, row_count=len(numbers), row_numbers=numbers[:NOTICE_ROW_COUNT])
         for code, numbers in row_numbers_by_code.items()

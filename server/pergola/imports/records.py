@@ -1,7 +1,6 @@
 """Reduces a table's rows to their mapped cells, and sets aside the rows that are no booking."""
 
 import re
-import unicodedata
 from dataclasses import dataclass
 from decimal import Decimal
 
@@ -11,12 +10,12 @@ from pergola.imports.number_formats import parse_count
 from pergola.imports.schemas import ImportField
 from pergola.imports.sheets import SheetRow
 from pergola.imports.tables import Table
-from pergola.imports.text import collapse_whitespace, normalize_keyword
+from pergola.imports.text import collapse_whitespace, normalize_characters, normalize_keyword
 
 # What people type, and spreadsheets leave, for "no value".
 PLACEHOLDERS = frozenset({"-", "--", "–", "—", "n/a", "#n/a", "null", "nan"})
 NAME_FIELDS = (ImportField.GUEST_NAME, ImportField.GUEST_LAST_NAME, ImportField.BOOKED_BY)
-TOTAL_PATTERN = re.compile(r"(?:grand |sub ?)?(?:total|totals|totale|totaal|sum|summe|gesamt)\b")
+TOTAL_PATTERN = re.compile(r"(?:grand |sub ?)?(?:total|totals|totale|totaal|summe|gesamt)\b")
 DIGIT_PATTERN = re.compile(r"\d")
 # The spellings that a spreadsheet gives a reference that it took for a number.
 FORMATTED_INTEGER_PATTERN = re.compile(r"([0-9]{1,3}(?:[., ][0-9]{3}){2,}|[0-9]{5,})(?:[.,]00?)?")
@@ -47,7 +46,7 @@ class Record:
         return adults + children if adults else max(guest_count, children + 1)
 
     def get_reference(self, field: ImportField) -> str | None:
-        text = collapse_whitespace(unicodedata.normalize("NFKC", self.get_text(field)))
+        text = collapse_whitespace(normalize_characters(self.get_text(field)))
         if match := FORMATTED_INTEGER_PATTERN.fullmatch(text):
             return re.sub("[., ]", "", match[1])
         if match := EXPONENT_PATTERN.fullmatch(text):
@@ -80,7 +79,7 @@ def extract_records(table: Table, mapping: ColumnMapping) -> tuple[list[Record],
 def is_annotation(row: SheetRow, record: Record) -> bool:
     """Recognise a subtitle, a row of units or a totals row."""
     cells = [cell for cell in row.cells if cell]
-    if len(cells) == 1:
+    if len(cells) == 1 or TOTAL_PATTERN.fullmatch(record.get_guest_name().lower().rstrip(":")):
         return True
     dates = record.get_text(ImportField.CHECK_IN) + record.get_text(ImportField.CHECK_OUT)
     if DIGIT_PATTERN.search(dates):

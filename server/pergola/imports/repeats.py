@@ -4,8 +4,7 @@ from collections.abc import Hashable, Iterable
 
 from pergola.errors import FieldError
 from pergola.imports.matching import combine_terms, get_identity
-from pergola.imports.outcomes import Outcomes
-from pergola.imports.responses import DuplicateRow
+from pergola.imports.outcomes import Duplicate, Outcomes
 from pergola.imports.rows import ParsedRow
 from pergola.imports.text import normalize_name
 from pergola.imports.units import get_listing
@@ -27,13 +26,7 @@ def remove_repeated_rows(rows: Iterable[ParsedRow], outcomes: Outcomes) -> list[
         if first_row is row:
             continue
         if describe_content(row) == describe_content(first_row):
-            outcomes.duplicate_rows.append(
-                DuplicateRow(
-                    row_number=row.number,
-                    guest_name=row.values.guest_name,
-                    original_row_number=first_row.number,
-                )
-            )
+            outcomes.duplicates.append(Duplicate(row, original_row_number=first_row.number))
         else:
             message = f"reference ({reference}) has other values in row {first_row.number}"
             error = FieldError("reference", "repeated_reference", message)

@@ -8,11 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pergola.access import Caller
 from pergola.imports.dialects import Dialect
 from pergola.imports.headers import ColumnMapping, list_missing_columns
-from pergola.imports.outcomes import QUESTION_CODES, Outcomes
+from pergola.imports.outcomes import QUESTION_CODES, Duplicate, Outcomes
 from pergola.imports.preview import list_notices, list_preview_rows, summarize_rows
 from pergola.imports.questions import list_questions, list_unknown_statuses
 from pergola.imports.refusals import describe_refusals
-from pergola.imports.responses import ImportReport, RefusedRow
+from pergola.imports.responses import DuplicateRow, ImportReport, RefusedRow
 from pergola.imports.schemas import ImportOptions
 from pergola.imports.tables import Table, describe_columns
 from pergola.imports.units import UnitDirectory
@@ -31,6 +31,19 @@ def describe_table(table: Table) -> dict[str, Any]:
     }
 
 
+def describe_duplicates(duplicates: list[Duplicate]) -> list[DuplicateRow]:
+    sorted_duplicates = sorted(duplicates, key=lambda duplicate: duplicate.row.number)
+    return [
+        DuplicateRow(
+            row_number=row.number,
+            guest_name=row.values.guest_name,
+            booking_id=booking_id,
+            original_row_number=original_row_number,
+        )
+        for row, booking_id, original_row_number in sorted_duplicates[:MAX_LISTED_DUPLICATE_COUNT]
+    ]
+
+
 def build_column_report(
     table: Table, column_mapping: ColumnMapping, *, options: ImportOptions, caller: Caller
 ) -> ImportReport:
@@ -46,7 +59,7 @@ def build_column_report(
         summary=summarize_rows([], caller.currency_precision),
         errors=[
             RefusedRow(
-                row_number=table.header_row.number,
+                row_number=table.header_row.number or 1,
                 field=field,
                 code="missing_column",
                 message=f"no header matches {field}; add it to column_mapping",
@@ -72,7 +85,6 @@ async def build_report(
     open_records = [item.record for item in outcomes.refusals if item.code in QUESTION_CODES]
     open_records += [row.record for row, _ in accepted_rows]
     open_records.sort(key=get_row_number)
-    duplicate_rows = sorted(outcomes.duplicate_rows, key=get_row_number)
     return ImportReport(
         **describe_table(table),
         dry_run=options.dry_run,
@@ -87,7 +99,7 @@ async def build_report(
         notices=list_notices(accepted_rows, table=table, ignored_row_numbers=ignored_row_numbers),
         row_count=len(table.rows) - len(ignored_row_numbers),
         imported_count=len(accepted_rows),
-        duplicate_count=len(duplicate_rows),
+        duplicate_count=len(outcomes.duplicates),
         changed_count=len(outcomes.changed_rows),
         refused_count=len(outcomes.refusals),
         skipped_count=outcomes.skipped_count,
@@ -97,5 +109,5 @@ async def build_report(
             session, outcomes.refusals, is_amount_answered=options.allow_missing_amount is not None
         ),
         changed_rows=sorted(outcomes.changed_rows, key=get_row_number),
-        duplicate_rows=duplicate_rows[:MAX_LISTED_DUPLICATE_COUNT],
+        duplicate_rows=describe_duplicates(outcomes.duplicates),
     )

@@ -23,6 +23,7 @@ NoticeCode = Literal[
     "email_not_read",
     "rows_ignored",
     "other_sheets",
+    "encoding_assumed",
 ]
 
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
 
-from pydantic import BaseModel, TypeAdapter, ValidationError
+from pydantic import TypeAdapter, ValidationError
 
 from pergola.access import Caller
 from pergola.bookings.models import BookingStatus, CancellationReason, Channel
@@ -31,7 +31,9 @@ from pergola.schemas import Amount, CalendarDate, EmailAddress, Name, Note
 EMAIL_ADAPTER = TypeAdapter[str](EmailAddress)
 
 
-class BookingValues(BaseModel):
+# A slotted dataclass takes a tenth of a model's memory.
+@dataclass(slots=True)
+class BookingValues:
     """The fields of `BookingCreate` with the same types, and those that only a file supplies."""
 
     guest_name: Name
@@ -52,6 +54,9 @@ class BookingValues(BaseModel):
     booked_on: date | None
     cancelled_on: date | None
     cancellation_reason: CancellationReason | None
+
+
+VALUES_ADAPTER = TypeAdapter(BookingValues)
 
 
 @dataclass(frozen=True, slots=True)
@@ -197,7 +202,7 @@ class RowParser:
 
 def validate_values(**values: object) -> BookingValues:
     try:
-        return BookingValues.model_validate(values)
+        return VALUES_ADAPTER.validate_python(values)
     except ValidationError as error:
         detail = error.errors()[0]
         name = str(detail["loc"][0])

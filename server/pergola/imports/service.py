@@ -1,6 +1,7 @@
 """Runs an import: reads the file, plans every row, and writes the accepted ones."""
 
 from collections.abc import Sequence
+from dataclasses import fields
 from datetime import datetime
 from decimal import Decimal
 from uuid import uuid4
@@ -18,10 +19,17 @@ from pergola.imports.planning import parse_records, plan_rows
 from pergola.imports.records import extract_records
 from pergola.imports.reports import build_column_report, build_report
 from pergola.imports.responses import ImportReport
+from pergola.imports.rows import BookingValues
 from pergola.imports.schemas import ImportOptions
 from pergola.imports.tables import Table
 from pergola.imports.units import load_unit_directory, load_units
 from pergola.inventory.locks import lock_properties
+
+COPIED_FIELD_NAMES = {field.name for field in fields(BookingValues)} - {
+    "room_revenue",
+    "reference",
+    "external_reference",
+}
 
 
 async def import_table(
@@ -84,7 +92,7 @@ def build_booking(accepted_row: AcceptedRow) -> NewBooking:
     is_segment = SEGMENT_REFERENCE_PATTERN.fullmatch(values.reference or "")
     channel_reference = None if is_segment else values.external_reference
     return NewBooking(
-        **values.model_dump(exclude={"room_revenue", "reference", "external_reference"}),
+        **{name: getattr(values, name) for name in COPIED_FIELD_NAMES},
         property_id=unit.property_id,
         unit_id=unit.id,
         room_revenue=values.room_revenue or Decimal(0),

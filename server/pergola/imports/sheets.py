@@ -2,6 +2,7 @@
 
 import csv
 import io
+import sys
 import zipfile
 from collections.abc import Iterable, Iterator
 from datetime import date
@@ -25,6 +26,10 @@ from pergola.imports.text import clean_cell
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# Bookings hold too little prose to tell more code pages apart: with each further candidate, the
+# detector misreads some Windows-1252 or UTF-8 files.
+LEGACY_ENCODINGS = ["cp1252", "gb18030"]
+ENCODINGS = ["ascii", "utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32", *LEGACY_ENCODINGS]
 SEPARATORS = ",;\t|"
 # The header is one of this many first rows.
 HEADER_SEARCH_ROW_COUNT = 30
@@ -39,14 +44,23 @@ class SheetRow(NamedTuple):
 Sheets = dict[str | None, list[SheetRow]]
 
 
+class Document(NamedTuple):
+    sheets: Sheets
+    has_legacy_encoding: bool = False
+
+
 def is_workbook(content: bytes) -> bool:
     return content.startswith((ZIP_SIGNATURE, XLS_SIGNATURE))
 
 
-def read_sheets(content: bytes) -> Sheets:
+def read_document(content: bytes) -> Document:
     if is_workbook(content):
-        return read_workbook(content)
-    return {None: collect_rows(read_records(content))}
+        return Document(read_workbook(content))
+    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    if match is None:
+        raise create_unreadable_error("it is not text in a known encoding")
+    rows = collect_rows(read_csv_rows(str(match)))
+    return Document({None: rows}, has_legacy_encoding=match.encoding in LEGACY_ENCODINGS)
 
 
 def create_unreadable_error(cause: object) -> FieldError:
@@ -63,18 +77,15 @@ def collect_rows(records: Iterable[list[str]]) -> list[SheetRow]:
         validate_size(character_count)
         if any(record[MAX_COLUMN_COUNT:]):
             raise create_sheet_size_error()
-        cells = [clean_cell(cell) for cell in record[:MAX_COLUMN_COUNT]]
+        # Interning stores each repeated date, unit name and status once.
+        cells = [sys.intern(clean_cell(cell)) for cell in record[:MAX_COLUMN_COUNT]]
         if any(cells):
             rows.append(SheetRow(number, cells))
             validate_row_count(len(rows) - HEADER_SEARCH_ROW_COUNT)
     return rows
 
 
-def read_records(content: bytes) -> Iterator[list[str]]:
-    match = charset_normalizer.from_bytes(content).best()
-    if match is None:
-        raise create_unreadable_error("it is not text in a known encoding")
-    text = str(match)
+def read_csv_rows(text: str) -> Iterator[list[str]]:
     separator = max(SEPARATORS, key=lambda candidate: score_separator(text, candidate))
     lines = io.StringIO(text, newline="")
     # Excel obeys a first line such as "sep=;" and does not show it as a row.

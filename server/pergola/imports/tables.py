@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from itertools import islice
 
 from pergola.errors import FieldError
+from pergola.imports.date_formats import parse_date
 from pergola.imports.headers import MAX_HEADER_LENGTH, count_matched_fields, detect_source
 from pergola.imports.limits import validate_row_count
 from pergola.imports.responses import ImportColumn, ImportSource
-from pergola.imports.sheets import HEADER_SEARCH_ROW_COUNT, SheetRow, read_sheets
+from pergola.imports.sheets import HEADER_SEARCH_ROW_COUNT, SheetRow, read_document
 from pergola.imports.text import collapse_whitespace
 
 # A title can contain one known word by chance.
@@ -20,6 +21,7 @@ MAX_SAMPLE_LENGTH = 100
 @dataclass(frozen=True)
 class Table:
     source: ImportSource
+    has_legacy_encoding: bool
     sheet_name: str | None
     sheet_names: list[str]
     header_row: SheetRow
@@ -31,7 +33,8 @@ class Table:
 
 
 def read_table(content: bytes, sheet_name: str | None) -> Table:
-    sheets = {name: rows for name, rows in read_sheets(content).items() if rows}
+    document = read_document(content)
+    sheets = {name: rows for name, rows in document.sheets.items() if rows}
     if not sheets:
         raise FieldError("file", "empty_file", "file has no rows")
     if sheet_name is None:
@@ -44,6 +47,7 @@ def read_table(content: bytes, sheet_name: str | None) -> Table:
     validate_row_count(len(rows))
     return Table(
         source=detect_source(header_row.cells),
+        has_legacy_encoding=document.has_legacy_encoding,
         sheet_name=sheet_name,
         sheet_names=[name for name in sheets if name is not None],
         header_row=header_row,
@@ -62,7 +66,11 @@ def score_header(row: SheetRow) -> tuple[int, int]:
 
 
 def find_header_row(rows: list[SheetRow]) -> SheetRow:
-    return max(rows[:HEADER_SEARCH_ROW_COUNT], key=score_header)
+    """Return the header row, or a blank one above the first row of a table that has none."""
+    row = max(rows[:HEADER_SEARCH_ROW_COUNT], key=score_header)
+    if score_header(row)[0] == 0 and any(any(parse_date(cell)) for cell in row.cells):
+        return SheetRow(0, [""] * len(row.cells))
+    return row
 
 
 def name_columns(cells: list[str]) -> list[str]:

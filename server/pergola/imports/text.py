@@ -7,23 +7,31 @@ from functools import lru_cache
 from pergola.bookings.search_text import normalize_text
 
 # Zero-width spaces, direction marks and NUL, which pasted text and fixed-width exports carry.
-INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\0\u200b\u200e\u200f\u202a\u202b\u202c\u202d\ufeff"))
+INVISIBLE_CHARACTERS = "\0\u200b\u200e\u200f\u202a\u202b\u202c\u202d\ufeff"
+CELL_TRANSLATION = str.maketrans("\xa0\u202f", "  ", INVISIBLE_CHARACTERS)
+# What a word processor makes of quotes and hyphens, and the minus sign.
+PUNCTUATION_TRANSLATION = str.maketrans("\u2018’“”\u2010–—\u2212", "''\"\"----")
 WORD_PATTERN = re.compile(r"[a-z0-9%]+")
 
 
 def clean_cell(text: str) -> str:
     if text.isascii() and "\0" not in text:
         return text.strip()
-    return unicodedata.normalize("NFC", text.translate(INVISIBLE_CHARACTERS)).strip()
+    return unicodedata.normalize("NFC", text.translate(CELL_TRANSLATION)).strip()
 
 
 def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
+def normalize_characters(text: str) -> str:
+    """Replace full-width characters and typographic punctuation with their plain forms."""
+    return unicodedata.normalize("NFKC", text).translate(PUNCTUATION_TRANSLATION)
+
+
 def normalize_name(text: str) -> str:
-    """Fold case, character width and spacing. "Suite" and "Suite+" stay different."""
-    return collapse_whitespace(unicodedata.normalize("NFKC", text).casefold())
+    """Fold case and spacing. "Suite" and "Suite+" stay different."""
+    return collapse_whitespace(normalize_characters(text).casefold())
 
 
 @lru_cache(maxsize=4096)

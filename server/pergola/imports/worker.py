@@ -6,6 +6,7 @@ aborts when it cannot allocate a sheet.
 """
 
 import asyncio
+import gc
 import multiprocessing
 import sys
 from collections.abc import Iterator
@@ -65,6 +66,8 @@ def supervise_process(job: ImportJob) -> Response:
 
 def execute_job(job: ImportJob) -> Response:
     """Return a finished response, so that the server's process has no report to serialise."""
+    # The garbage collector then skips the modules' objects, whose pages stay shared.
+    gc.freeze()
     try:
         with limit_memory(MAX_READER_MEMORY_BYTES):
             table = read_table(job.content, job.options.sheet_name)
