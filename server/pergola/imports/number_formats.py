@@ -10,7 +10,7 @@ from pergola.imports.schemas import DecimalSeparator
 from pergola.imports.text import normalize_characters
 
 MAX_NUMBER_LENGTH = 40
-AMOUNT_PATTERN = re.compile(r"([^0-9]*?)([0-9](?:[0-9.,' ]*[0-9])?)([^0-9]*)")
+AMOUNT_PATTERN = re.compile(r"([^0-9#]*?)([0-9](?:[0-9.,' ]*[0-9])?)([^0-9]*)")
 # A whole amount may end in a dash, as in "120,-" and "1,200/-".
 WHOLE_AMOUNT_MARK_PATTERN = re.compile(r"[.,/]-+(?=[^0-9]*$)")
 # Three-digit groups, or India's two-digit ones, then the decimals.

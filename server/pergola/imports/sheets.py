@@ -107,7 +107,7 @@ def score_separator(text: str, separator: str) -> tuple[int, int]:
     """Score by the headers that `separator` reveals, then by its count in a typical row."""
     lines = io.StringIO(text[: csv.field_size_limit()], newline="")
     reader = csv.reader(lines, delimiter=separator, skipinitialspace=True)
-    records = list(islice(filter(any, reader), HEADER_SEARCH_ROW_COUNT)) or [[]]
+    records = list(islice(filter(None, reader), HEADER_SEARCH_ROW_COUNT)) or [[]]
     widths = sorted(map(len, records))
     field_count = max(count_matched_fields(record[:MAX_COLUMN_COUNT]) for record in records)
     return field_count, widths[len(widths) // 2]
@@ -128,6 +128,9 @@ def read_workbook(content: bytes) -> Sheets:
                 if sheet.visible == SheetVisibleEnum.Visible
             }
     except (CalamineError, zipfile.BadZipFile, NotImplementedError, OSError, ValueError) as error:
+        # The reader has no exception class for a sheet that spans too many cells.
+        if "Cell limit exceeded" in str(error):
+            raise create_sheet_size_error() from error
         raise create_unreadable_error(error) from error
 
 
