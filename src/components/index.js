@@ -39,7 +39,7 @@ export { PickerField } from './forms/PickerField';
 export { SearchField } from './forms/SearchField';
 export { SelectField } from './forms/SelectField';
 export { Stepper } from './forms/Stepper';
-export { SwitchField } from './forms/SwitchField';
+export { AppSwitch, SwitchField } from './forms/SwitchField';
 export { TextField } from './forms/TextField';
 export {
   FormTextField,

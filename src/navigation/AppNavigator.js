@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { useRestoredDraft, useSaveDraftOnExpiry } from '../features/drafts/draftHooks';
 import { selectIsSignedIn, selectMembershipId, selectUser } from '../features/session/sessionSlice';
 import { AccountLoadingScreen } from '../screens/AccountLoadingScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { OrganisationPickerScreen } from '../screens/OrganisationPickerScreen';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -78,6 +79,9 @@ export function AppNavigator() {
       {gateRoute ? (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name={gateRoute} component={GATE_SCREENS[gateRoute]} />
+          {gateRoute === ROUTES.onboarding && (
+            <Stack.Screen name={ROUTES.deleteAccount} component={DeleteAccountScreen} />
+          )}
         </Stack.Navigator>
       ) : (
         <MainStack />

@@ -14,9 +14,11 @@ import { PerformanceScreen } from '../screens/PerformanceScreen';
 import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { PropertiesScreen } from '../screens/PropertiesScreen';
 import { PropertyEditorScreen } from '../screens/PropertyEditorScreen';
+import { PropertyOverviewScreen } from '../screens/PropertyOverviewScreen';
 import { RevenueDayScreen } from '../screens/RevenueDayScreen';
 import { RevenueHistoryScreen } from '../screens/RevenueHistoryScreen';
 import { TeamScreen } from '../screens/TeamScreen';
+import { UnitCreateScreen } from '../screens/UnitCreateScreen';
 import { UnitEditorScreen } from '../screens/UnitEditorScreen';
 import { MainTabs } from './MainTabs';
 import { ROUTES } from './routes';
@@ -43,7 +45,9 @@ export function MainStack() {
       {isOwner && (
         <Stack.Group>
           <Stack.Screen name={ROUTES.properties} component={PropertiesScreen} />
+          <Stack.Screen name={ROUTES.propertyOverview} component={PropertyOverviewScreen} />
           <Stack.Screen name={ROUTES.propertyEditor} component={PropertyEditorScreen} />
+          <Stack.Screen name={ROUTES.unitCreate} component={UnitCreateScreen} />
           <Stack.Screen name={ROUTES.unitEditor} component={UnitEditorScreen} />
           <Stack.Screen name={ROUTES.team} component={TeamScreen} />
           <Stack.Screen name={ROUTES.memberEditor} component={MemberEditorScreen} />

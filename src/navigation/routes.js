@@ -26,7 +26,9 @@ export const ROUTES = {
 
   // Registered for owners only.
   properties: 'Properties',
+  propertyOverview: 'PropertyOverview', // { propertyId }
   propertyEditor: 'PropertyEditor', // { propertyId? }
+  unitCreate: 'UnitCreate', // { propertyId }
   unitEditor: 'UnitEditor', // { unitId }
   team: 'Team',
   memberEditor: 'MemberEditor', // { memberId? }

@@ -1,5 +1,38 @@
-import { StackScreen } from '../components';
+import { useTranslation } from 'react-i18next';
 
-export function ProfileEditorScreen({ navigation, route }) {
-  return <StackScreen title={route.name} onBack={navigation.goBack} />;
+import { displayToast, FormTextField, TextField } from '../components';
+import { useUpdateProfileMutation } from '../features/account/accountApi';
+import { EditorScreen } from '../features/editor/EditorScreen';
+import { MAX_NAME_LENGTH } from '../features/editor/NameField';
+import { useEditor } from '../features/editor/useEditor';
+import { useUser } from '../features/session/sessionHooks';
+
+export function ProfileEditorScreen({ navigation }) {
+  const { t } = useTranslation('settings');
+  const { name, email } = useUser();
+  const [updateProfile] = useUpdateProfileMutation();
+  const editor = useEditor({
+    values: { name },
+    onSave: (values) => updateProfile(values).unwrap(),
+    onSaved() {
+      navigation.goBack();
+      displayToast({ message: t('profile.saved') });
+    },
+  });
+
+  return (
+    <EditorScreen editor={editor} title={t('profile.title')}>
+      <FormTextField
+        form={editor.form}
+        name="name"
+        label={t('profile.name')}
+        hint={t('profile.nameHint')}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="done"
+      />
+      <TextField label={t('profile.email')} hint={t('profile.emailHint')} value={email} editable={false} />
+    </EditorScreen>
+  );
 }

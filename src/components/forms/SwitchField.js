@@ -6,6 +6,20 @@ import { FieldFrame } from './FieldFrame';
 
 const TRACK_COLORS = { false: colors.inputBorder, true: colors.action };
 
+export function AppSwitch({ label, value, onChange, disabled }) {
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      trackColor={TRACK_COLORS}
+      thumbColor={colors.surface}
+      activeThumbColor={colors.surface}
+    />
+  );
+}
+
 export function SwitchField({
   label,
   description,
@@ -27,15 +41,7 @@ export function SwitchField({
             </AppText>
           ) : null}
         </View>
-        <Switch
-          aria-label={label}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={TRACK_COLORS}
-          thumbColor={colors.surface}
-          activeThumbColor={colors.surface}
-        />
+        <AppSwitch label={label} value={value} onChange={onChange} disabled={disabled} />
       </View>
     </FieldFrame>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HeaderPill, OptionSheet } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { joinDetails } from '../../utils/text';
+import { describeProperty } from '../properties/propertySummary';
 import { ALL_PROPERTIES } from './scopeRules';
 import { useScope } from './useScope';
 
@@ -19,13 +19,10 @@ export function ScopeSwitcher({ onBand = false }) {
     description: t('propertyCount', { count: properties.length }),
     icon: 'albums-outline',
   };
-  const propertyOptions = properties.map(({ id, name, locality, units }) => ({
-    value: id,
-    label: name,
-    description: joinDetails([
-      locality,
-      t('common:unitCount', { count: units.filter(({ active }) => active).length }),
-    ]),
+  const propertyOptions = properties.map((property) => ({
+    value: property.id,
+    label: property.name,
+    description: describeProperty(property),
     icon: 'business-outline',
   }));
 

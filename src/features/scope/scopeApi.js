@@ -16,6 +16,6 @@ const { useListPropertiesQuery } = baseApi.injectEndpoints({
  *
  * @returns {{ currentData?: import('../../api/baseApi').Schemas['PropertyResponse'][] }}
  */
-export function usePropertiesQuery() {
-  return useOfflineCache('properties', useListPropertiesQuery());
+export function usePropertiesQuery(queryOptions) {
+  return useOfflineCache('properties', useListPropertiesQuery(undefined, queryOptions));
 }

@@ -6,11 +6,16 @@ import { joinDetails } from '../../utils/text';
 import { useMembership, useUser } from './sessionHooks';
 import { organisationSelected } from './sessionSlice';
 
-/** One row for each of the user's organisations. Pressing a row opens it. */
-export function OrganisationList() {
+/** One row for each of the user's organisations. Pressing a row calls `onSelect` and opens it. */
+export function OrganisationList({ onSelect }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const openMembership = useMembership();
+
+  function openOrganisation(organisationId) {
+    onSelect?.();
+    dispatch(organisationSelected(organisationId));
+  }
 
   return useUser().memberships.map(({ id, org, role }) => (
     <ListRow
@@ -19,7 +24,7 @@ export function OrganisationList() {
       title={org.name}
       subtitle={joinDetails([t(`role.${role}`), org.currency])}
       selected={id === openMembership?.id}
-      onPress={() => dispatch(organisationSelected(org.id))}
+      onPress={() => openOrganisation(org.id)}
     />
   ));
 }

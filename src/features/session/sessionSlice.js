@@ -45,6 +45,10 @@ export const sessionSlice = createSlice({
     organisationSelected(state, { payload: organisationId }) {
       state.organisationId = organisationId;
     },
+    statementSubscriptionChanged(state, { payload: isEnabled }) {
+      const membership = findMembership(state);
+      if (membership) membership.monthly_statement = isEnabled;
+    },
   },
   selectors: {
     selectSessionStatus: (state) => state.status,
@@ -55,8 +59,15 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { organisationSelected, sessionExpired, sessionRestored, signedIn, signedOut, userLoaded } =
-  sessionSlice.actions;
+export const {
+  organisationSelected,
+  sessionExpired,
+  sessionRestored,
+  signedIn,
+  signedOut,
+  statementSubscriptionChanged,
+  userLoaded,
+} = sessionSlice.actions;
 export const { selectIsSignedIn, selectMembership, selectMembershipId, selectSessionStatus, selectUser } =
   sessionSlice.selectors;
 

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../editor/ActionButton';
+import { useOrganisation } from '../session/sessionHooks';
+import { useLeaveOrganisationMutation } from './organisationsApi';
+
+export function LeaveOrganisationButton() {
+  const { t } = useTranslation('settings');
+  const { id, name } = useOrganisation();
+  const [leaveOrganisation] = useLeaveOrganisationMutation();
+  return (
+    <ActionButton
+      label={t('leave.action')}
+      icon="exit-outline"
+      variant="dangerOutline"
+      confirmation={{
+        title: t('leave.title', { name }),
+        message: t('leave.message'),
+        confirmLabel: t('leave.confirm'),
+      }}
+      onAction={() => leaveOrganisation(id).unwrap()}
+    />
+  );
+}

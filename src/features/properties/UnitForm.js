@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { displayToast, FormSwitchField } from '../../components';
+import { ActionButton } from '../editor/ActionButton';
+import { EditorScreen } from '../editor/EditorScreen';
+import { EditorSection } from '../editor/EditorSection';
+import { NameField } from '../editor/NameField';
+import { useEditor } from '../editor/useEditor';
+import { CalendarFeedSection } from './CalendarFeedSection';
+import { GuestCountField } from './GuestCountField';
+import { useDeleteUnitMutation, useUpdateUnitMutation } from './propertiesApi';
+import { ServiceDateField } from './ServiceDateField';
+
+export function UnitForm({ unit }) {
+  const { t } = useTranslation('properties');
+  const navigation = useNavigation();
+  const { id, name, max_guests, in_service_from, active } = unit;
+  const [updateUnit] = useUpdateUnitMutation();
+  const [deleteUnit] = useDeleteUnitMutation();
+  const editor = useEditor({
+    values: { name, max_guests, in_service_from, active },
+    onSave: (_, changes) => updateUnit({ id, ...changes }).unwrap(),
+    onSaved() {
+      navigation.goBack();
+      displayToast({ message: t('unit.saved') });
+    },
+  });
+  const { form } = editor;
+
+  async function handleDelete() {
+    await deleteUnit(id).unwrap();
+    editor.allowLeaving();
+    navigation.goBack();
+    displayToast({ message: t('deleted', { name }) });
+  }
+
+  return (
+    <EditorScreen editor={editor} title={t('unit.title')}>
+      <NameField form={form} label={t('unit.name')} />
+      <GuestCountField form={form} name="max_guests" className="w-1/2" />
+      <ServiceDateField form={form} />
+      <FormSwitchField
+        form={form}
+        name="active"
+        label={t('unit.active')}
+        description={t('unit.activeHint')}
+      />
+      <CalendarFeedSection unit={unit} />
+      <EditorSection description={unit.has_bookings && t('unit.delete.hasBookings')}>
+        {unit.has_bookings ? null : (
+          <ActionButton
+            label={t('unit.delete.action')}
+            icon="trash-outline"
+            variant="dangerOutline"
+            confirmation={{
+              title: t('deleteTitle', { name }),
+              message: t('unit.delete.message'),
+              confirmLabel: t('common:actions.delete'),
+            }}
+            onAction={handleDelete}
+          />
+        )}
+      </EditorSection>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, displayToast, ListRow, Notice, StatusPill } from '../../components';
+import { ActionButton } from '../editor/ActionButton';
+import { EditorScreen } from '../editor/EditorScreen';
+import { EditorSection } from '../editor/EditorSection';
+import { useEditor } from '../editor/useEditor';
+import { useMembership } from '../session/sessionHooks';
+import { AccessFields } from './AccessFields';
+import { useResendInvitationMutation, useRevokeMemberMutation, useUpdateMemberMutation } from './teamApi';
+
+const STATUS_TONES = { invited: 'pending', active: 'confirmed' };
+
+function MemberActions({ member: { id, name, email, status }, onRevoked }) {
+  const { t } = useTranslation('team');
+  const [resendInvitation] = useResendInvitationMutation();
+  const [revokeMember] = useRevokeMemberMutation();
+
+  async function handleResend() {
+    await resendInvitation(id).unwrap();
+    displayToast({ message: t('invitation.sent', { email }) });
+  }
+
+  async function handleRevoke() {
+    await revokeMember(id).unwrap();
+    onRevoked();
+    displayToast({ message: t(`revoke.${status}.done`) });
+  }
+
+  return (
+    <EditorSection description={status === 'invited' && t('invitation.pending')}>
+      {status === 'invited' ? (
+        <ActionButton label={t('invitation.resend')} icon="mail-outline" onAction={handleResend} />
+      ) : null}
+      <ActionButton
+        label={t(`revoke.${status}.action`)}
+        icon="person-remove-outline"
+        variant="dangerOutline"
+        confirmation={{
+          title: t(`revoke.${status}.title`),
+          message: t(`revoke.${status}.message`, { name: name || email }),
+          confirmLabel: t('revoke.confirm'),
+        }}
+        onAction={handleRevoke}
+      />
+    </EditorSection>
+  );
+}
+
+export function MemberForm({ member, properties }) {
+  const { t } = useTranslation('team');
+  const navigation = useNavigation();
+  const isCurrentUser = member.id === useMembership().id;
+  const [updateMember] = useUpdateMemberMutation();
+  const editor = useEditor({
+    values: { role: member.role, property_ids: member.property_ids },
+    onSave: (_, changes) => updateMember({ id: member.id, ...changes }).unwrap(),
+    onSaved() {
+      navigation.goBack();
+      displayToast({ message: t('saved') });
+    },
+  });
+  const role = useWatch({ control: editor.form.control, name: 'role' });
+
+  function closeEditor() {
+    editor.allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <EditorScreen editor={editor} title={t('memberTitle')}>
+      <ListRow
+        leading={<Avatar name={member.name || member.email} />}
+        title={member.name || member.email}
+        subtitle={member.name && member.email}
+        trailing={<StatusPill label={t(`status.${member.status}`)} tone={STATUS_TONES[member.status]} />}
+      />
+      <AccessFields form={editor.form} properties={properties} />
+      {isCurrentUser && role === 'staff' ? <Notice tone="pending" message={t('selfDemotion')} /> : null}
+      {isCurrentUser ? null : <MemberActions member={member} onRevoked={closeEditor} />}
+    </EditorScreen>
+  );
+}
