@@ -17,7 +17,7 @@ export const ROUTES = {
   bookingMove: 'BookingMove', // { bookingId }
   revenueHistory: 'RevenueHistory',
   revenueDay: 'RevenueDay', // { date }
-  performance: 'Performance',
+  performance: 'Performance', // { period? }
   profile: 'Profile',
   organisationEditor: 'OrganisationEditor',
   organisationCreate: 'OrganisationCreate',

@@ -37,7 +37,7 @@ export function DashboardScreen() {
     <BandScreen
       title={formatDate(today, 'headline')}
       headerRight={<ScopeSwitcher onBand />}
-      banner={<OfflineBanner query={queries.find(({ currentData }) => currentData)} />}
+      banner={<OfflineBanner query={queries.find(({ currentData }) => currentData)} className="mb-2.5" />}
       onRefresh={() => Promise.all(queries.map(({ refetch }) => refetch()))}
     >
       <ScopeGate className={STATE_CARD_CLASSES}>

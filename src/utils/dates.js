@@ -41,6 +41,15 @@ export function getMonthRange(month) {
   return { startDate: `${month}-01`, endDate: `${addMonths(month, 1)}-01` };
 }
 
+export function getYear(dateOrMonth) {
+  return Number(dateOrMonth.slice(0, 4));
+}
+
+/** Returns the year's first date and the next year's first date. */
+export function getYearRange(year) {
+  return { startDate: `${year}-01-01`, endDate: `${year + 1}-01-01` };
+}
+
 /** Returns the month as rows of seven dates, Monday first, with null outside the month. */
 export function getMonthWeeks(month) {
   const { startDate, endDate } = getMonthRange(month);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatMonth } from '../../utils/dateFormats';
-import { addMonths, getMonth, MAX_DATE, MIN_DATE } from '../../utils/dates';
+import { addMonths, getMonth, getYear, MAX_DATE, MIN_DATE } from '../../utils/dates';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
@@ -40,6 +40,20 @@ export function MonthNavigator({ month, onChange, minDate = MIN_DATE, maxDate = 
       nextLabel={t('datePicker.nextMonth')}
       onPrevious={month > getMonth(minDate) ? () => onChange(addMonths(month, -1)) : undefined}
       onNext={month < getMonth(maxDate) ? () => onChange(addMonths(month, 1)) : undefined}
+      className={className}
+    />
+  );
+}
+
+export function YearNavigator({ year, onChange, className }) {
+  const { t } = useTranslation();
+  return (
+    <PeriodNavigator
+      title={String(year)}
+      previousLabel={t('datePicker.previousYear')}
+      nextLabel={t('datePicker.nextYear')}
+      onPrevious={year > getYear(MIN_DATE) ? () => onChange(year - 1) : undefined}
+      onNext={year < getYear(MAX_DATE) ? () => onChange(year + 1) : undefined}
       className={className}
     />
   );

@@ -36,7 +36,7 @@ function renderSectionHeader({ section }) {
   return <DateHeader date={section.key} />;
 }
 
-function NextPageStatus({ query }) {
+export function NextPageStatus({ query }) {
   const { t } = useTranslation('bookingFeed');
   const isOffline = useIsOffline();
   if (!query.currentData.pages.at(-1).next_cursor) return null;

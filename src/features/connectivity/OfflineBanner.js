@@ -12,14 +12,17 @@ function formatUpdateTime(updatedAt, zone) {
 }
 
 /** Says that the app is offline, or that a refresh of `query` failed, and how old the query's data is. */
-export function OfflineBanner({ query = {} }) {
+export function OfflineBanner({ query = {}, className }) {
   const { t } = useTranslation('session');
   const { timezone } = useOrganisation();
   const isOffline = useIsOffline();
   const { currentData, error, fulfilledTimeStamp } = query;
   const time = currentData && formatUpdateTime(fulfilledTimeStamp, timezone);
 
-  if (isOffline) return <Banner message={time ? t('offline.updated', { time }) : t('offline.banner')} />;
+  if (isOffline)
+    return (
+      <Banner className={className} message={time ? t('offline.updated', { time }) : t('offline.banner')} />
+    );
   if (!time || !error || isAccessError(error)) return null;
-  return <Banner icon="alert-circle-outline" message={t('refreshFailed', { time })} />;
+  return <Banner className={className} icon="alert-circle-outline" message={t('refreshFailed', { time })} />;
 }

@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Card, Metric, SectionHeader, Skeleton } from '../../components';
+import { AppText, Card, Metric, SectionHeader } from '../../components';
 import { ROUTES } from '../../navigation/routes';
 import { formatNightRange } from '../../utils/dateFormats';
-import { formatNumber } from '../../utils/numbers';
-import { QueryView } from '../connectivity/QueryView';
+import { QuerySection } from '../connectivity/QuerySection';
 import { describeChange } from '../performance/changeDescriptions';
+import { formatMetric } from '../performance/metricFormats';
 import { PeriodControl } from '../performance/PeriodControl';
 import { useMetricExplanation } from '../performance/useMetricExplanation';
 import { useMoneyFormatter } from '../session/sessionHooks';
 import { PeriodFiguresSkeleton } from './DashboardSkeleton';
 import { OccupancyTrend } from './OccupancyTrend';
+
+const METRICS = ['gbv', 'nights_sold'];
 
 function PeriodTotals({ stats: { period, period_to_date: periodToDate, change, today } }) {
   const { t } = useTranslation('dashboard');
@@ -21,16 +22,15 @@ function PeriodTotals({ stats: { period, period_to_date: periodToDate, change, t
   const { explainMetric, explanationSheet } = useMetricExplanation();
   // The totals include nights booked ahead, but the changes cover only the elapsed dates.
   const coverage = periodToDate.end_date < period.end_date ? 'elapsedDates' : 'wholePeriod';
-  const totals = { gbv: formatAmount(period.gbv), nights_sold: formatNumber(period.nights_sold) };
 
   return (
     <View className="gap-1">
       <View className="flex-row gap-3">
-        {Object.entries(totals).map(([metric, value]) => (
+        {METRICS.map((metric) => (
           <Metric
             key={metric}
             label={t(`performance:metrics.${metric}.label`)}
-            value={value}
+            value={formatMetric(period, metric, formatAmount)}
             delta={change && describeChange(change[metric], { context: coverage })}
             onPress={() => explainMetric(metric)}
             className="flex-1"
@@ -50,20 +50,13 @@ function PeriodTotals({ stats: { period, period_to_date: periodToDate, change, t
 export function PeriodCard({ period, onChangePeriod, query }) {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
-  // Holding the last height while another period loads keeps the cards below from moving.
-  const [contentHeight, setContentHeight] = useState(0);
-  const skeleton = (
-    <Skeleton>
-      <PeriodFiguresSkeleton minHeight={contentHeight} />
-    </Skeleton>
-  );
 
   return (
     <Card padding="none" className="gap-1.5 px-4 pb-3 pt-2.5">
       <PeriodControl period={period} onChange={onChangePeriod} />
-      <QueryView query={query} skeleton={skeleton}>
+      <QuerySection query={query} skeleton={<PeriodFiguresSkeleton />} className="gap-2">
         {(stats) => (
-          <View className="gap-2" onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>
+          <>
             <SectionHeader
               variant="muted"
               title={formatNightRange(stats.period, stats.today)}
@@ -72,9 +65,9 @@ export function PeriodCard({ period, onChangePeriod, query }) {
             />
             <PeriodTotals stats={stats} />
             <OccupancyTrend stats={stats} />
-          </View>
+          </>
         )}
-      </QueryView>
+      </QuerySection>
     </Card>
   );
 }

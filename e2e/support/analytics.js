@@ -1,0 +1,73 @@
+const { readFile } = require('node:fs/promises');
+
+const { API_URL } = require('./addresses');
+const { openTab } = require('./app');
+
+/** The card of tonight's revenue and occupancy on the Dashboard. */
+function getTonightCard(page) {
+  return page.getByRole('button', { name: /^Tonight's room revenue/ });
+}
+
+/** The tappable figures whose text starts with `label`. */
+function getMetric(page, label) {
+  return page.getByRole('button', { name: new RegExp(`^${label}`) });
+}
+
+function selectSegment(page, name) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+function openRevenueHistory(page) {
+  return getTonightCard(page).click();
+}
+
+function openPerformance(page) {
+  return page.getByRole('button', { name: 'Performance' }).click();
+}
+
+async function openExport(page) {
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: /^Export/ }).click();
+}
+
+/** The date on `day` of the month that is `monthOffset` months from the organisation's current one. */
+function getMonthDate(account, monthOffset, day) {
+  const today = new Date(account.getDate());
+  const date = new Date(Date.UTC(today.getUTCFullYear(), today.getUTCMonth() + monthOffset, day));
+  return date.toISOString().slice(0, 10);
+}
+
+/** Adds a stay of one night on the first of the month, which has always elapsed. */
+function addFirstNight(account, unit, { monthOffset = 0, ...values } = {}) {
+  const [checkIn, checkOut] = [1, 2].map((day) => getMonthDate(account, monthOffset, day));
+  return account.addBooking(unit, { check_in: checkIn, check_out: checkOut, ...values });
+}
+
+/** Leaves the requests to `path` unanswered. */
+function stallRequests(page, path) {
+  return page.route(`${API_URL}${path}?*`, () => {});
+}
+
+function failRequests(page, path) {
+  return page.route(`${API_URL}${path}?*`, (route) => route.fulfill({ status: 500 }));
+}
+
+/** Clicks `button` and resolves with the shared file's name and text. */
+async function readSharedFile(page, button) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button.click()]);
+  return { fileName: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
+}
+
+module.exports = {
+  addFirstNight,
+  failRequests,
+  getMetric,
+  getMonthDate,
+  getTonightCard,
+  openExport,
+  openPerformance,
+  openRevenueHistory,
+  readSharedFile,
+  selectSegment,
+  stallRequests,
+};

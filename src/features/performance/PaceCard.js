@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { BreakdownRow } from '../../components';
+import { useMoneyFormatter } from '../session/sessionHooks';
+import { describeChange } from './changeDescriptions';
+import { formatNightCount } from './metricFormats';
+import { ReportCard } from './ReportCard';
+
+export function PaceCard({ report: { pace }, onExplain }) {
+  const { t } = useTranslation('performance');
+  const formatAmount = useMoneyFormatter();
+  const hasPreviousYear = pace.some((entry) => entry.previous_year);
+
+  function describeSales({ nights_sold: nightCount, previous_year: previous }) {
+    const nights = formatNightCount(nightCount);
+    if (!previous) return nights;
+    return t('pace.salesAndPrevious', {
+      nights,
+      previousRevenue: formatAmount(previous.room_revenue),
+      previousNights: formatNightCount(previous.nights_sold),
+    });
+  }
+
+  return (
+    <ReportCard title={t('metrics.pace.label')} subtitle={hasPreviousYear && t('pace.subtitle')}>
+      {pace.map((entry) => (
+        <BreakdownRow
+          key={entry.day_count}
+          title={t('pace.window', { count: entry.day_count })}
+          value={formatAmount(entry.room_revenue)}
+          caption={describeSales(entry)}
+          delta={entry.change && describeChange(entry.change.room_revenue)}
+          onPress={() => onExplain('pace')}
+        />
+      ))}
+    </ReportCard>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MetricCard } from '../../components';
+import { formatPercent } from '../../utils/numbers';
+import { formatDayCount, formatNightCount } from './metricFormats';
+
+export function StayCards({ report: { stays, blocks }, onExplain }) {
+  const { t } = useTranslation('performance');
+
+  function getMetricProps(metric) {
+    return { label: t(`metrics.${metric}.label`), onPress: () => onExplain(metric) };
+  }
+
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <MetricCard
+          {...getMetricProps('average_stay')}
+          icon="moon-outline"
+          value={formatNightCount(stays.average_stay_nights)}
+          caption={t('common:bookingCount', { count: stays.booking_count })}
+        />
+        <MetricCard
+          {...getMetricProps('lead_time')}
+          icon="time-outline"
+          value={formatDayCount(stays.median_lead_time_days)}
+          caption={t('median')}
+        />
+      </View>
+      <View className="flex-row gap-3">
+        <MetricCard
+          {...getMetricProps('cancellation_rate')}
+          icon="close-circle-outline"
+          value={formatPercent(stays.cancellation_rate, 1)}
+          caption={t('cancelledCount', { count: stays.cancelled_count })}
+        />
+        <MetricCard
+          {...getMetricProps('occupancy_including_blocked')}
+          icon="bed-outline"
+          value={formatPercent(blocks.occupancy_including_blocked)}
+          caption={t('includingBlocked')}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow, SectionHeader } from '../../components';
+import { ROUTES } from '../../navigation/routes';
+import { formatDate } from '../../utils/dateFormats';
+import { useMoneyFormatter } from '../session/sessionHooks';
+import { describeDaySales } from './salesDescriptions';
+import { groupDays } from './revenueSeries';
+
+function DayRow({ day, selected }) {
+  const navigation = useNavigation();
+  const formatAmount = useMoneyFormatter();
+  return (
+    <ListRow
+      title={formatDate(day.date)}
+      subtitle={describeDaySales(day)}
+      value={formatAmount(day.room_revenue)}
+      selected={selected}
+      onPress={() => navigation.navigate(ROUTES.revenueDay, { date: day.date })}
+    />
+  );
+}
+
+function DayGroup({ title, days }) {
+  if (days.length === 0) return null;
+  return (
+    <>
+      <SectionHeader variant="muted" title={title} className="mt-1" />
+      {days.map((day) => (
+        <DayRow key={day.date} day={day} />
+      ))}
+    </>
+  );
+}
+
+/** The selected day comes first, directly under the bar that selected it. */
+export function DayList({ report, selectedDate }) {
+  const { t } = useTranslation('revenue');
+  const { selectedDay, earnedDays, bookedAheadDays } = groupDays(report, selectedDate);
+  return (
+    <View className="gap-2">
+      {selectedDay ? <DayRow selected day={selectedDay} /> : null}
+      <DayGroup title={t('earned')} days={earnedDays} />
+      <DayGroup title={t('bookedAhead')} days={bookedAheadDays} />
+    </View>
+  );
+}
