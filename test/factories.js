@@ -43,3 +43,26 @@ export function buildProperty({ id = 'property-1', ...values } = {}) {
   }));
   return { id, name: 'Casa do Farol', locality: 'Lagos', active: true, units, ...values };
 }
+
+/** A confirmed booking that can be checked in. */
+export function buildBooking(values) {
+  const checkIn = moment.tz('Europe/Lisbon');
+  return {
+    id: 'booking-1',
+    property_name: 'Casa do Farol',
+    unit_name: 'Garden',
+    guest_name: 'Amelia Hart',
+    guest_phone: '+447400123456',
+    adults: 2,
+    children: 0,
+    check_in: checkIn.format('YYYY-MM-DD'),
+    check_out: checkIn.clone().add(3, 'days').format('YYYY-MM-DD'),
+    night_count: 3,
+    room_revenue: '900.00',
+    nightly_rate: '300.00',
+    status: 'confirmed',
+    version: 1,
+    allowed_actions: ['check_in', 'no_show', 'cancel', 'edit', 'move', 'extend'],
+    ...values,
+  };
+}

@@ -141,7 +141,7 @@ test('long name and large amount', async ({ owner, addStay, openDesk }) => {
   await addStay({ from: 3, to: 5, guest_name: 'Marta Ruiz' });
   const page = await openDesk('In-house');
   await captureScreen(page, 'front-desk-long');
-  await openBooking(page, 'Dr ');
+  await openBooking(page, 'Dr Alexandra');
   await captureScreen(page, 'booking-long');
   await chooseMenuAction(page, 'Extend stay');
   await page.getByRole('button', { name: /^Extend to/ }).click();
