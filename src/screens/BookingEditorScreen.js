@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { FormScreen, Skeleton, SkeletonBlock } from '../components';
 import { BookingForm } from '../features/bookingEditor/BookingForm';
+import { BookingQueryView } from '../features/bookings/BookingQueryView';
 import { useGetBookingQuery } from '../features/bookings/bookingsApi';
 import { QueryView } from '../features/connectivity/QueryView';
 import { usePropertiesQuery } from '../features/scope/scopeApi';
@@ -41,9 +42,7 @@ export function BookingEditorScreen({ navigation, route }) {
   }
   return (
     <FormScreen title={title} onClose={navigation.goBack}>
-      <QueryView query={properties && bookingId ? bookingQuery : propertiesQuery} skeleton={<FormSkeleton />}>
-        {() => <ScopeGate />}
-      </QueryView>
+      {properties && bookingId ? <BookingQueryView query={bookingQuery} skeleton={<FormSkeleton />} /> : <QueryView query={propertiesQuery} skeleton={<FormSkeleton />}>{() => <ScopeGate />}</QueryView>}
     </FormScreen>
   );
 }

@@ -11,23 +11,9 @@ export function hasCursorMismatch({ pages, pageParams }) {
   return pageParams.slice(1).some((cursors, index) => cursors.at(-1) !== pages[index].next_cursor);
 }
 
-/**
- * Returns the bookings of each page to list: `previousPages` above the live pages of `data`, which keep
- * the scroll position, then the live pages. An unchanged booking keeps its identity, so its row does not
- * render again.
- */
+/** The bookings of each page to list. `previousPages` above the live ones stay, to keep the scroll offset. */
 export function mergePages(previousPages, data) {
-  const previousById = new Map(previousPages.flat().map((booking) => [booking.id, booking]));
-
-  function reuseBooking(booking) {
-    const previous = previousById.get(booking.id);
-    return JSON.stringify(previous) === JSON.stringify(booking) ? previous : booking;
-  }
-
-  return [
-    ...previousPages.slice(0, getFirstLivePageIndex(data)),
-    ...data.pages.map(({ items }) => items.map(reuseBooking)),
-  ];
+  return [...previousPages.slice(0, getFirstLivePageIndex(data)), ...data.pages.map(({ items }) => items)];
 }
 
 /** Returns SectionList sections by `check_in`. Of a booking's two copies, the later one is listed. */
