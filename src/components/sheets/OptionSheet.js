@@ -23,6 +23,8 @@ function OptionList({ options, value, onSelect, searchable, emptyMessage }) {
         label={option.label}
         description={option.description}
         icon={option.icon}
+        iconTone={option.iconTone}
+        tone={option.tone}
         disabled={option.disabled}
         selected={option.value === value}
         onPress={() => onSelect(option.value)}

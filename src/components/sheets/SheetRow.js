@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
-export function SheetRow({ label, description, icon, tone = 'text', selected, disabled = false, onPress }) {
+export function SheetRow({ label, description, icon, iconTone, tone = 'text', selected, disabled = false, onPress }) {
   const isChoice = selected !== undefined;
   const labelTone = disabled ? 'mutedText' : tone;
   return (
@@ -14,7 +14,7 @@ export function SheetRow({ label, description, icon, tone = 'text', selected, di
       onPress={onPress}
       className={`mx-2 min-h-[52px] flex-row items-center gap-3 rounded-row px-2 py-2 active:bg-mutedBackground ${selected ? 'bg-brandTint' : ''}`}
     >
-      {icon ? <Icon name={icon} tone={labelTone} /> : null}
+      {icon ? <Icon name={icon} tone={iconTone ?? labelTone} /> : null}
       <View className="flex-1">
         <AppText variant="control" weight={selected ? 'semibold' : 'regular'} tone={labelTone}>
           {label}

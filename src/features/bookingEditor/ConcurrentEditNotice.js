@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { AppText, Notice } from '../../components';
+import { AppText, Icon } from '../../components';
+import { joinDetails } from '../../utils/text';
 import { formatFieldValue } from '../bookings/overview/fieldValues';
 import { useOrganisation } from '../session/sessionHooks';
 
@@ -16,20 +18,30 @@ export function ConcurrentEditNotice({ booking, changedFields, replacedFields })
   const { t } = useTranslation('bookingEditor');
   const organisation = useOrganisation();
   const name = booking.events.at(-1).member_name || t('concurrentEdit.unknownMember');
-  const changeLines = changedFields.map((field) =>
-    t(replacedFields.includes(field) ? 'concurrentEdit.replacedChange' : 'concurrentEdit.change', {
-      label: t(`fields.${field}`),
-      value: formatField(field, booking, { t, organisation }),
-    }),
-  );
 
-  const message = (
-    <>
-      <AppText variant="label" tone="pending">
-        {t('concurrentEdit.title', { name })}
+  return (
+    <View role="alert" aria-live="polite" className="gap-2.5 rounded-row bg-pendingTint p-3">
+      <View className="flex-row gap-2.5">
+        <Icon name="people-outline" tone="pending" />
+        <AppText variant="label" tone="pending" className="flex-1">
+          {t('concurrentEdit.title', { name })}
+        </AppText>
+      </View>
+      {changedFields.length > 0 ? (
+        <View role="list" className="gap-2 rounded-control bg-surface px-3 py-2.5">
+          {changedFields.map((field) => (
+            <View key={field} role="listitem">
+              <AppText variant="caption" tone="mutedText">
+                {joinDetails([t(`fields.${field}`), replacedFields.includes(field) && t('concurrentEdit.replaced')])}
+              </AppText>
+              <AppText weight="semibold">{formatField(field, booking, { t, organisation })}</AppText>
+            </View>
+          ))}
+        </View>
+      ) : null}
+      <AppText variant="secondary" tone="pending">
+        {t('concurrentEdit.instruction')}
       </AppText>
-      {['', ...changeLines, t('concurrentEdit.instruction')].join('\n')}
-    </>
+    </View>
   );
-  return <Notice tone="pending" icon="people-outline" message={message} />;
 }

@@ -7,18 +7,20 @@ import { joinDetails } from '../../utils/text';
 import { useGetAvailabilityQuery } from '../bookings/bookingsApi';
 import { ConflictNotice } from '../bookings/ConflictNotice';
 import { ALL_PROPERTIES } from '../scope/scopeRules';
+import { useToday } from '../session/sessionHooks';
 import { findUnit, listUnitChoices } from './unitOptions';
 
-const AVAILABILITY_ICONS = { free: 'checkmark-circle-outline', taken: 'remove-circle-outline' };
+const OPTION_APPEARANCES = {
+  free: { icon: 'checkmark-circle', iconTone: 'positive' },
+  taken: { icon: 'remove-circle-outline', tone: 'mutedText' },
+};
 
 function toOption({ id, name, max_guests, propertyName, isFree }, t) {
-  const availability = isFree === undefined ? undefined : isFree ? 'free' : 'taken';
-  return {
-    value: id,
-    label: t('units.label', { name, count: max_guests }),
-    description: joinDetails([availability && t(`units.${availability}`), propertyName]),
-    icon: AVAILABILITY_ICONS[availability],
-  };
+  const option = { value: id, label: t('units.label', { name, count: max_guests }), description: propertyName };
+  if (isFree === undefined) return option;
+  const availability = isFree ? 'free' : 'taken';
+  const description = joinDetails([t(`units.${availability}`), propertyName]);
+  return { ...option, description, ...OPTION_APPEARANCES[availability] };
 }
 
 function describeAvailability({ freeUnits, propertyId, unitId }, t) {
@@ -32,16 +34,19 @@ function describeAvailability({ freeUnits, propertyId, unitId }, t) {
 export function UnitField({ form, properties, baseline, conflictError, onChange }) {
   const { t } = useTranslation('bookingEditor');
   const { control } = form;
-  const [propertyId, from, to] = useWatch({ control, name: ['property_id', 'check_in', 'check_out'] });
+  const [propertyId, checkIn, checkOut] = useWatch({ control, name: ['property_id', 'check_in', 'check_out'] });
   const { field, fieldState } = useController({
     control,
     name: 'unit_id',
     rules: { required: t('required.unit_id') },
   });
+  const today = useToday();
+  // An in-house guest changes unit from tonight, so earlier nights need not be free.
+  const isMidStay = baseline?.status === 'in_house' && checkIn < today && today < checkOut;
   const { currentData: freeUnits, isError } = useGetAvailabilityQuery({
     scope: ALL_PROPERTIES,
-    from,
-    to,
+    from: isMidStay ? today : checkIn,
+    to: checkOut,
     exclude_booking_id: baseline?.id,
   });
 
@@ -50,7 +55,7 @@ export function UnitField({ form, properties, baseline, conflictError, onChange 
   const takenUnit = choices.find(({ id, isFree }) => id === field.value && isFree === false);
   // A stay that was moved midway holds its current unit for only some of its nights.
   const isSavedStay =
-    baseline?.unit_id === field.value && baseline.check_in === from && baseline.check_out === to;
+    baseline?.unit_id === field.value && baseline.check_in === checkIn && baseline.check_out === checkOut;
   const showsWarning = takenUnit && !isSavedStay && !conflictError;
 
   function getHint() {

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button, EmptyState, SkeletonList, TextLink } from '../../components';
+import { Button, EmptyState, SkeletonBlock, SkeletonList, TextLink } from '../../components';
 import { ROUTES } from '../../navigation/routes';
 import { useWriteDisabledReason } from '../connectivity/connectivityHooks';
 import { ALL_PROPERTIES } from '../scope/scopeRules';
@@ -10,7 +11,7 @@ import { useIsOwner } from '../session/sessionHooks';
 import { useHasBookingsQuery } from './bookingFeedApi';
 
 export function FeedSkeleton() {
-  return <SkeletonList className="px-4 pt-10" />;
+  return (<View className="px-4"><SkeletonBlock className="my-3 h-4 w-32" /><SkeletonList /></View>);
 }
 
 export function EmptySearch() {
