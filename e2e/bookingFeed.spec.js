@@ -13,7 +13,10 @@ async function addStaysOfEachKind(owner, addStay) {
   await addStay({ guest_name: 'Earlier Guest', from: -9, to: -7 });
   await addStay({ guest_name: 'Undecided Guest', from: -1, to: 1, status: 'pending' });
   await addStay({ guest_name: 'Arriving Guest', from: 2, to: 4 });
-  await owner.transitionBooking(await addStay({ guest_name: 'Withdrawn Guest', from: 5, to: 6 }), 'cancelled');
+  await owner.transitionBooking(
+    await addStay({ guest_name: 'Withdrawn Guest', from: 5, to: 6 }),
+    'cancelled',
+  );
 }
 
 async function addLongFeed(addStay) {
@@ -33,7 +36,10 @@ test('bookings are grouped under their check-in dates', async ({ addStay, openFe
   await addStay({ from: 0, to: 1 });
   await addStay({ from: 0, to: 1, unitIndex: 1 });
   const page = await openFeed();
-  await expect(page.getByTestId('booking-feed').getByRole('heading')).toHaveText([/^Today · /, /^Tomorrow · /]);
+  await expect(page.getByTestId('booking-feed').getByRole('heading')).toHaveText([
+    /^Today · /,
+    /^Tomorrow · /,
+  ]);
 });
 
 for (const [chip, expectedNames] of Object.entries({
@@ -129,7 +135,11 @@ test('a long feed scrolls to its end with few rows mounted', async ({ addStay, o
   expect(await getGuestRows(page).count()).toBeLessThan(80);
 });
 
-test('a row changed while far above the viewport is current on return', async ({ owner, addStay, openFeed }) => {
+test('a row changed while far above the viewport is current on return', async ({
+  owner,
+  addStay,
+  openFeed,
+}) => {
   const [firstBooking] = await addLongFeed(addStay);
   const page = await openFeed();
   await scrollUntilVisible(page, `Guest ${LONG_FEED_ROW_COUNT - 1}.`, 3000);

@@ -1,4 +1,17 @@
-const { chooseDates, chooseOption, expect, fillGuest, getInput, getPicker, listBookings, openEditForm, openNewBookingForm, pressSave, saveBooking, test } = require('./support/bookingForm');
+const {
+  chooseDates,
+  chooseOption,
+  expect,
+  fillGuest,
+  getInput,
+  getPicker,
+  listBookings,
+  openEditForm,
+  openNewBookingForm,
+  pressSave,
+  saveBooking,
+  test,
+} = require('./support/bookingForm');
 const { chooseMenuAction, getButton, getVisibleText, openBooking } = require('./support/frontDesk');
 
 test('a new booking saves every field and opens its detail', async ({ owner, property, openFilledForm }) => {
@@ -69,8 +82,18 @@ test('more guests than the unit sleeps are not saved', async ({ owner, openFille
   expect(await listBookings(owner)).toEqual([]);
 });
 
-test("a returning guest's details are filled in from a suggestion", async ({ owner, addStay, openDevice }) => {
-  await addStay({ from: -9, to: -7, guest_name: 'José Ruiz', guest_phone: '+34612345678', guest_email: 'jose@example.com' });
+test("a returning guest's details are filled in from a suggestion", async ({
+  owner,
+  addStay,
+  openDevice,
+}) => {
+  await addStay({
+    from: -9,
+    to: -7,
+    guest_name: 'José Ruiz',
+    guest_phone: '+34612345678',
+    guest_email: 'jose@example.com',
+  });
   const page = await openNewBookingForm(await openDevice(owner));
   await getInput(page, 'Guest name').fill('jose');
   await page.getByRole('button', { name: 'José Ruiz' }).click();

@@ -1,4 +1,15 @@
-const { chooseDates, chooseOption, expect, getPicker, listBookings, openEditForm, openNewBookingForm, pressSave, saveBooking, test } = require('./support/bookingForm');
+const {
+  chooseDates,
+  chooseOption,
+  expect,
+  getPicker,
+  listBookings,
+  openEditForm,
+  openNewBookingForm,
+  pressSave,
+  saveBooking,
+  test,
+} = require('./support/bookingForm');
 const { getButton } = require('./support/frontDesk');
 
 const VILLA = { name: 'Villa Azul', unitNames: ['Whole villa'] };
@@ -45,7 +56,10 @@ test("an edited booking's own nights count as free", async ({ owner, addStay, op
   await expect(page.getByText('Free on these dates', { exact: true })).toBeVisible();
 });
 
-test('an overlap is refused beside the unit, with a link to the booking', async ({ addStay, openFilledForm }) => {
+test('an overlap is refused beside the unit, with a link to the booking', async ({
+  addStay,
+  openFilledForm,
+}) => {
   await addStay({ guest_name: 'Marta Ruiz' });
   const page = await openFilledForm();
   await page.getByRole('radio', { name: 'Pending' }).click();

@@ -1,9 +1,19 @@
 const { API_URL } = require('../support/addresses');
 const { openTab } = require('../support/app');
-const { chooseOption, fillGuest, getFeedRow, getInput, getPicker, openEditForm, openNewBookingForm, pressSave } = require('../support/bookingForm');
+const {
+  chooseOption,
+  fillGuest,
+  getFeedRow,
+  getInput,
+  getPicker,
+  openEditForm,
+  openNewBookingForm,
+  pressSave,
+} = require('../support/bookingForm');
 const { captureScreen, expect, test } = require('../support/screenshots');
 
-const LONG_NAME = 'Maria da Conceição Albuquerque de Vasconcelos e Sousa Figueiredo Montenegro Pimentel Castelo Branco';
+const LONG_NAME =
+  'Maria da Conceição Albuquerque de Vasconcelos e Sousa Figueiredo Montenegro Pimentel Castelo Branco';
 
 test('new booking', async ({ openDevice, demoOwner }) => {
   const page = await openNewBookingForm(await openDevice(demoOwner));
@@ -40,13 +50,20 @@ test('booking conflict', async ({ openDevice, owner }) => {
 test('long values and a concurrent edit', async ({ openDevice, owner }) => {
   await owner.addOrganisation({ currency: 'IDR', timezone: 'Asia/Makassar' });
   const member = await owner.addMember({ role: 'owner' });
-  const { units } = await owner.addProperty({ name: 'Ubud Riverside Hideaway and Spa', unitNames: ['Two-bedroom pool villa with garden'] });
+  const { units } = await owner.addProperty({
+    name: 'Ubud Riverside Hideaway and Spa',
+    unitNames: ['Two-bedroom pool villa with garden'],
+  });
   const booking = await owner.addBooking(units[0], { guest_name: LONG_NAME, room_revenue: '12750000000' });
   const page = await openEditForm(await openDevice(member), 'Maria');
   await getInput(page, 'Total room revenue').focus();
   await captureScreen(page, 'booking-form-long-values');
   await getInput(page, 'Notes').fill('Vegetarian');
-  await owner.request('PATCH', `/bookings/${booking.id}`, { version: 1, check_out: owner.getDate(4), notes: 'Late flight' });
+  await owner.request('PATCH', `/bookings/${booking.id}`, {
+    version: 1,
+    check_out: owner.getDate(4),
+    notes: 'Late flight',
+  });
   await pressSave(page);
   await expect(page.getByText('while you had it open')).toBeVisible();
   await captureScreen(page, 'booking-form-concurrent-edit');

@@ -1,7 +1,12 @@
 const { openTab } = require('./app');
 const { expect, getButton, test: baseTest } = require('./frontDesk');
 
-const DAY_FORMAT = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' });
+const DAY_FORMAT = new Intl.DateTimeFormat('en-GB', {
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+  timeZone: 'UTC',
+});
 
 function getInput(page, label) {
   return page.getByRole('textbox', { name: label });

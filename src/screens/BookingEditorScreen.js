@@ -42,7 +42,13 @@ export function BookingEditorScreen({ navigation, route }) {
   }
   return (
     <FormScreen title={title} onClose={navigation.goBack}>
-      {properties && bookingId ? <BookingQueryView query={bookingQuery} skeleton={<FormSkeleton />} /> : <QueryView query={propertiesQuery} skeleton={<FormSkeleton />}>{() => <ScopeGate />}</QueryView>}
+      {properties && bookingId ? (
+        <BookingQueryView query={bookingQuery} skeleton={<FormSkeleton />} />
+      ) : (
+        <QueryView query={propertiesQuery} skeleton={<FormSkeleton />}>
+          {() => <ScopeGate />}
+        </QueryView>
+      )}
     </FormScreen>
   );
 }

@@ -10,13 +10,21 @@ const AVAILABILITY_ROUTE = { 'GET /availability': { items: [] } };
 function renderNewForm(instant = '2027-03-10T06:00Z') {
   jest.setSystemTime(new Date(instant));
   const org = buildOrganisation({ timezone: 'Asia/Makassar', today: '2027-03-10' });
-  return renderScreen(BookingEditorScreen, { membership: buildMembership({ org }), routes: AVAILABILITY_ROUTE });
+  return renderScreen(BookingEditorScreen, {
+    membership: buildMembership({ org }),
+    routes: AVAILABILITY_ROUTE,
+  });
 }
 
 function renderEditForm(booking, routes) {
   return renderScreen(BookingEditorScreen, {
     params: { bookingId: 'booking-1' },
-    routes: { ...AVAILABILITY_ROUTE, 'GET /bookings/booking-1': booking, 'PATCH /bookings/booking-1': booking, ...routes },
+    routes: {
+      ...AVAILABILITY_ROUTE,
+      'GET /bookings/booking-1': booking,
+      'PATCH /bookings/booking-1': booking,
+      ...routes,
+    },
   });
 }
 
@@ -61,7 +69,9 @@ test("a booking's phone cannot be removed", async () => {
 });
 
 test('a server error is shown and the typed text stays', async () => {
-  await renderEditForm(buildBooking({ id: 'booking-1' }), { 'PATCH /bookings/booking-1': respondWithError(500) });
+  await renderEditForm(buildBooking({ id: 'booking-1' }), {
+    'PATCH /bookings/booking-1': respondWithError(500),
+  });
   await fireEvent.changeText(screen.getByLabelText('Notes (optional)'), 'Vegetarian');
   await pressButton('Save booking');
   expect(screen.getByText(/went wrong on our side/)).toBeOnTheScreen();

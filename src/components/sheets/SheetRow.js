@@ -3,7 +3,16 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
-export function SheetRow({ label, description, icon, iconTone, tone = 'text', selected, disabled = false, onPress }) {
+export function SheetRow({
+  label,
+  description,
+  icon,
+  iconTone,
+  tone = 'text',
+  selected,
+  disabled = false,
+  onPress,
+}) {
   const isChoice = selected !== undefined;
   const labelTone = disabled ? 'mutedText' : tone;
   return (

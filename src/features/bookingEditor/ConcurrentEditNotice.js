@@ -32,7 +32,10 @@ export function ConcurrentEditNotice({ booking, changedFields, replacedFields })
           {changedFields.map((field) => (
             <View key={field} role="listitem">
               <AppText variant="caption" tone="mutedText">
-                {joinDetails([t(`fields.${field}`), replacedFields.includes(field) && t('concurrentEdit.replaced')])}
+                {joinDetails([
+                  t(`fields.${field}`),
+                  replacedFields.includes(field) && t('concurrentEdit.replaced'),
+                ])}
               </AppText>
               <AppText weight="semibold">{formatField(field, booking, { t, organisation })}</AppText>
             </View>

@@ -16,7 +16,11 @@ const OPTION_APPEARANCES = {
 };
 
 function toOption({ id, name, max_guests, propertyName, isFree }, t) {
-  const option = { value: id, label: t('units.label', { name, count: max_guests }), description: propertyName };
+  const option = {
+    value: id,
+    label: t('units.label', { name, count: max_guests }),
+    description: propertyName,
+  };
   if (isFree === undefined) return option;
   const availability = isFree ? 'free' : 'taken';
   const description = joinDetails([t(`units.${availability}`), propertyName]);
@@ -34,7 +38,10 @@ function describeAvailability({ freeUnits, propertyId, unitId }, t) {
 export function UnitField({ form, properties, baseline, conflictError, onChange }) {
   const { t } = useTranslation('bookingEditor');
   const { control } = form;
-  const [propertyId, checkIn, checkOut] = useWatch({ control, name: ['property_id', 'check_in', 'check_out'] });
+  const [propertyId, checkIn, checkOut] = useWatch({
+    control,
+    name: ['property_id', 'check_in', 'check_out'],
+  });
   const { field, fieldState } = useController({
     control,
     name: 'unit_id',

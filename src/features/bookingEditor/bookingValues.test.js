@@ -1,11 +1,23 @@
 import { buildBooking, buildProperty } from '../../../test/factories';
-import { buildNewFormValues, listChangedFields, rebaseFormValues, toBookingValues, toFormValues } from './bookingValues';
+import {
+  buildNewFormValues,
+  listChangedFields,
+  rebaseFormValues,
+  toBookingValues,
+  toFormValues,
+} from './bookingValues';
 
 const hotel = buildProperty({ id: 'hotel' });
 const villa = buildProperty({ id: 'villa', units: [{ id: 'whole-villa', max_guests: 8, active: true }] });
 
 function buildValues(options) {
-  return buildNewFormValues({ id: 'id', properties: [hotel, villa], scope: 'all', today: '2027-03-10', ...options });
+  return buildNewFormValues({
+    id: 'id',
+    properties: [hotel, villa],
+    scope: 'all',
+    today: '2027-03-10',
+    ...options,
+  });
 }
 
 test.each([

@@ -11,7 +11,12 @@ import { useIsOwner } from '../session/sessionHooks';
 import { useHasBookingsQuery } from './bookingFeedApi';
 
 export function FeedSkeleton() {
-  return (<View className="px-4"><SkeletonBlock className="my-3 h-4 w-32" /><SkeletonList /></View>);
+  return (
+    <View className="px-4">
+      <SkeletonBlock className="my-3 h-4 w-32" />
+      <SkeletonList />
+    </View>
+  );
 }
 
 export function EmptySearch() {
