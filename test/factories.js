@@ -49,10 +49,13 @@ export function buildBooking(values) {
   const checkIn = moment.tz('Europe/Lisbon');
   return {
     id: 'booking-1',
+    property_id: 'property-1',
     property_name: 'Casa do Farol',
+    unit_id: 'property-1-unit-1',
     unit_name: 'Garden',
     guest_name: 'Amelia Hart',
     guest_phone: '+447400123456',
+    guest_email: null,
     adults: 2,
     children: 0,
     check_in: checkIn.format('YYYY-MM-DD'),
@@ -60,7 +63,9 @@ export function buildBooking(values) {
     night_count: 3,
     room_revenue: '900.00',
     nightly_rate: '300.00',
+    channel: 'direct',
     status: 'confirmed',
+    notes: '',
     version: 1,
     allowed_actions: ['check_in', 'no_show', 'cancel', 'edit', 'move', 'extend'],
     ...values,

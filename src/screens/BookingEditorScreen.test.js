@@ -55,22 +55,22 @@ test.each([
 });
 
 test('an imported booking without a phone saves only the edited field', async () => {
-  const { api } = await renderEditForm(buildBooking({ id: 'booking-1', version: 4, guest_phone: null }));
+  const { api } = await renderEditForm(buildBooking({ version: 4, guest_phone: null }));
   await fireEvent.changeText(screen.getByLabelText('Notes (optional)'), 'Vegetarian');
   await pressButton('Save booking');
   expect(api.getRequests('PATCH /bookings/booking-1')[0].body).toEqual({ version: 4, notes: 'Vegetarian' });
 });
 
 test("a booking's phone cannot be removed", async () => {
-  await renderEditForm(buildBooking({ id: 'booking-1', guest_phone: '+447400123456' }));
+  await renderEditForm(buildBooking({ guest_phone: '+447400123456' }));
   await fireEvent.changeText(screen.getByLabelText('Phone'), '');
   await pressButton('Save booking');
   expect(screen.getByText("Enter the guest's phone number.")).toBeOnTheScreen();
 });
 
 test('a server error is shown and the typed text stays', async () => {
-  await renderEditForm(buildBooking({ id: 'booking-1' }), {
-    'PATCH /bookings/booking-1': respondWithError(500),
+  await renderEditForm(buildBooking(), {
+    'PATCH /bookings/booking-1': respondWithError(500, { code: 'internal_error' }),
   });
   await fireEvent.changeText(screen.getByLabelText('Notes (optional)'), 'Vegetarian');
   await pressButton('Save booking');
