@@ -70,6 +70,7 @@ def build_settings(database_url: str, network: NetworkSettings) -> Settings:
         database_url=database_url,
         secret_key=SECRET_KEY,
         public_url=f"http://{network.lan_host}:{network.api_port}",
+        mail_from="Pergola <no-reply@example.com>",
         allowed_redirect_uris=[
             "com.pergola.app://auth",
             *(f"http://{address}/auth.html" for address in network.preview_addresses),

@@ -15,6 +15,7 @@ from pergola.dates import get_today
 from pergola.errors import ForbiddenError, NotFoundError
 from pergola.members.models import Member, MemberRole, MemberStatus
 from pergola.money import CURRENCY_PRECISIONS
+from pergola.orgs.locks import lock_org
 from pergola.orgs.models import Organisation
 from pergola.properties.models import Property
 
@@ -38,18 +39,13 @@ MEMBERSHIP_QUERY = (
     .where(Member.user_subject == bindparam("user_subject"), Member.org_id == bindparam("org_id"))
 )
 
-# A currency change or a deletion locks the organisation FOR UPDATE. It thus waits for the writes
-# in progress, and later writes wait for it, so none is validated against an outdated currency.
-WRITER_MEMBERSHIP_QUERY = MEMBERSHIP_QUERY.with_for_update(
-    of=Organisation, read=True, key_share=True
-)
-
 
 @dataclass(frozen=True)
 class Caller:
     """An active member, acting in one organisation."""
 
     member_id: UUID
+    user_subject: str
     org_id: UUID
     is_owner: bool
     currency: str
@@ -87,12 +83,9 @@ class Caller:
         return [scope]
 
 
-async def load_caller(
-    session: AsyncSession, *, user_subject: str, org_id: UUID, is_writer: bool = False
-) -> Caller:
+async def load_caller(session: AsyncSession, *, user_subject: str, org_id: UUID) -> Caller:
     result = await session.execute(
-        WRITER_MEMBERSHIP_QUERY if is_writer else MEMBERSHIP_QUERY,
-        {"user_subject": user_subject, "org_id": org_id},
+        MEMBERSHIP_QUERY, {"user_subject": user_subject, "org_id": org_id}
     )
     membership = result.one_or_none()
     if membership is None:
@@ -104,6 +97,7 @@ async def load_caller(
     org_property_ids = frozenset(membership.org_property_ids or ())
     return Caller(
         member_id=membership.id,
+        user_subject=user_subject,
         org_id=org_id,
         is_owner=is_owner,
         currency=membership.currency,
@@ -116,15 +110,29 @@ async def load_caller(
     )
 
 
+async def reload_caller(session: AsyncSession, caller: Caller, *, is_exclusive: bool) -> Caller:
+    """Lock the organisation and read `caller` again, which then stays current until the commit."""
+    await lock_org(session, caller.org_id, is_exclusive=is_exclusive)
+    return await load_caller(session, user_subject=caller.user_subject, org_id=caller.org_id)
+
+
+async def lock_as_owner(session: AsyncSession, caller: Caller) -> Caller:
+    """Lock the organisation exclusively. The previous holder may have demoted `caller`."""
+    caller.require_owner()
+    owner = await reload_caller(session, caller, is_exclusive=True)
+    owner.require_owner()
+    return owner
+
+
 async def get_caller(
     request: Request,
     session: SessionDependency,
     user_subject: UserSubject,
     x_org_id: Annotated[UUID, Header()],
 ) -> Caller:
-    return await load_caller(
-        session, user_subject=user_subject, org_id=x_org_id, is_writer=request.method != "GET"
-    )
+    if request.method != "GET":
+        await lock_org(session, x_org_id, is_exclusive=False)
+    return await load_caller(session, user_subject=user_subject, org_id=x_org_id)
 
 
 CallerDependency = Annotated[Caller, Depends(get_caller)]
@@ -136,3 +144,14 @@ async def get_owner(caller: CallerDependency) -> Caller:
 
 
 OwnerDependency = Annotated[Caller, Depends(get_owner)]
+
+
+async def get_exclusive_owner(
+    session: SessionDependency, user_subject: UserSubject, x_org_id: Annotated[UUID, Header()]
+) -> Caller:
+    caller = await load_caller(session, user_subject=user_subject, org_id=x_org_id)
+    return await lock_as_owner(session, caller)
+
+
+# For a write that changes members' access: no other write of the organisation runs beside it.
+ExclusiveOwnerDependency = Annotated[Caller, Depends(get_exclusive_owner)]

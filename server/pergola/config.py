@@ -1,4 +1,5 @@
 import re
+from email.utils import parseaddr
 from typing import Annotated, Literal
 
 from fastapi import Depends, Request
@@ -15,7 +16,7 @@ PLACEHOLDER_PATTERN = re.compile(
 class DatabaseSettings(BaseSettings):
     """The subset of settings that migrations need."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: str
     # Each running job holds one connection for its lock, and needs another for its work.
@@ -25,8 +26,10 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     """Server settings, read from the environment variables of the same names."""
 
+    # LISTEN receives nothing through a pooler in transaction mode, so it can bypass that pooler.
+    database_listen_url: str | None = None
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
-    public_url: str = "http://localhost:8000"
+    public_url: str = Field(pattern=r"^https?://[^/?#\s]+/?$")
     allowed_redirect_uris: Annotated[list[str], NoDecode] = ["com.pergola.app://auth"]
 
     smtp_host: str = "localhost"
@@ -34,7 +37,7 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
-    mail_from: str = "Pergola <no-reply@localhost>"
+    mail_from: str
 
     @field_validator("secret_key")
     @classmethod
@@ -43,6 +46,13 @@ class Settings(DatabaseSettings):
         is_repetitive = len(set(secret)) < MIN_SECRET_KEY_DISTINCT_CHARACTER_COUNT
         if is_repetitive or PLACEHOLDER_PATTERN.search(secret):
             raise ValueError("SECRET_KEY must be random; generate one with `openssl rand -hex 32`")
+        return value
+
+    @field_validator("mail_from")
+    @classmethod
+    def require_sender_address(cls, value: str) -> str:
+        if "@" not in parseaddr(value)[1]:
+            raise ValueError("MAIL_FROM must hold an address, as in `Pergola <desk@example.com>`")
         return value
 
     @field_validator("allowed_redirect_uris", mode="before")

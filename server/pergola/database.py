@@ -33,6 +33,13 @@ from pergola.config import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# Below the app's request timeout of 15 s, so that the caller receives the 503.
+COMMAND_TIMEOUT_SECONDS = 10
+# For imports, exports and account deletion, whose statements grow with the organisation.
+BULK_COMMAND_TIMEOUT_SECONDS = 300
+BULK_POOL_SIZE = 2
+# PostgreSQL releases the locks of a worker that vanished in mid-transaction after this time.
+IDLE_TRANSACTION_TIMEOUT_SECONDS = 60
 
 ValueT = TypeVar("ValueT")
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -57,17 +64,27 @@ class Base(DeclarativeBase):
     }
 
 
-def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_engine(
+    settings: DatabaseSettings,
+    *,
+    command_timeout: float | None = None,
+    pool_size: int | None = None,
+) -> AsyncEngine:
+    """`command_timeout` is enforced by the client, so it also ends a wait for a silent server."""
     return create_async_engine(
         "postgresql+asyncpg://",
         connect_args={
             # asyncpg parses the URL itself, so libpq options such as sslmode work.
             "dsn": settings.database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
-            # JIT compilation costs the analytics queries more time than it saves.
-            "server_settings": {"jit": "off"},
+            "command_timeout": command_timeout,
+            "server_settings": {
+                # JIT compilation costs the analytics queries more time than it saves.
+                "jit": "off",
+                "idle_in_transaction_session_timeout": f"{IDLE_TRANSACTION_TIMEOUT_SECONDS}s",
+            },
         },
-        pool_size=settings.database_pool_size,
+        pool_size=pool_size or settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
@@ -84,6 +101,11 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
 
 # The "function" scope commits before the response is sent, so a failed commit is never a 200.
 SessionDependency = Annotated[AsyncSession, Depends(get_session, scope="function")]
+
+
+async def use_bulk_pool(request: Request, session: SessionDependency) -> None:
+    """Give the request the bulk pool and its longer timeout. It must precede any statement."""
+    session.sync_session.bind = request.app.state.bulk_engine.sync_engine
 
 
 async def get_session_factory(request: Request) -> SessionFactory:

@@ -35,7 +35,7 @@ def is_database_unavailable(error: Exception) -> bool:
         return True
     driver_error = error.orig if isinstance(error, exc.DBAPIError) else error
     sqlstate = getattr(driver_error, "sqlstate", None) or ""
-    # asyncpg raises OSError when it cannot connect; exc.TimeoutError is an exhausted pool.
+    # OSError is a failed connection or a command timeout; exc.TimeoutError is an exhausted pool.
     return isinstance(error, OSError | exc.TimeoutError) or sqlstate.startswith(
         UNAVAILABLE_SQLSTATE_CLASSES
     )

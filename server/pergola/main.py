@@ -8,7 +8,12 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from pergola.auth.policy import SignInPolicy
 from pergola.config import Settings
-from pergola.database import create_engine
+from pergola.database import (
+    BULK_COMMAND_TIMEOUT_SECONDS,
+    BULK_POOL_SIZE,
+    COMMAND_TIMEOUT_SECONDS,
+    create_engine,
+)
 from pergola.error_handlers import register_error_handlers
 from pergola.events.broker import Broker
 from pergola.events.listener import run_listener
@@ -29,22 +34,27 @@ def create_app() -> FastAPI:
 def build_app(
     settings: Settings, *, mailer: Mailer, sign_in_policy: SignInPolicy, jobs: Iterable[Job] = JOBS
 ) -> FastAPI:
-    engine = create_engine(settings)
+    engine = create_engine(settings, command_timeout=COMMAND_TIMEOUT_SECONDS)
+    bulk_engine = create_engine(
+        settings, command_timeout=BULK_COMMAND_TIMEOUT_SECONDS, pool_size=BULK_POOL_SIZE
+    )
     session_factory = async_sessionmaker(engine, expire_on_commit=False)
     broker = Broker()
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
         async with (
-            run_listener(settings.database_url, broker),
+            run_listener(settings.database_listen_url or settings.database_url, broker),
             run_scheduler(jobs, JobContext(session_factory, mailer)),
         ):
             yield
         await engine.dispose()
+        await bulk_engine.dispose()
 
     app = create_api(lifespan=manage_lifespan)
     app.state.settings = settings
     app.state.session_factory = session_factory
+    app.state.bulk_engine = bulk_engine
     app.state.mailer = mailer
     app.state.sign_in_policy = sign_in_policy
     app.state.broker = broker

@@ -7,12 +7,16 @@ from dataclasses import dataclass
 from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import text
 
 from pergola.advisory_locks import try_advisory_lock
 from pergola.database import SessionFactory
 from pergola.dates import get_now
 from pergola.logs import logger
 from pergola.mail import Mailer
+
+# The transaction that holds a job's lock is idle for as long as the job runs.
+EXTEND_IDLE_TIMEOUT = text("SET LOCAL idle_in_transaction_session_timeout = '1h'")
 
 
 @dataclass(frozen=True)
@@ -35,6 +39,7 @@ async def run_job(job: Job, context: JobContext) -> None:
     try:
         async with context.session_factory.begin() as lock_session:
             if await try_advisory_lock(lock_session, f"job:{job_name}"):
+                await lock_session.execute(EXTEND_IDLE_TIMEOUT)
                 await job.function(context)
     except Exception:
         logger.exception("job %s failed", job_name)

@@ -30,7 +30,12 @@ async def database_url():
 
 @pytest.fixture(scope="session")
 def settings(database_url):
-    return Settings(database_url=database_url, secret_key=secrets.token_hex())
+    return Settings(
+        database_url=database_url,
+        secret_key=secrets.token_hex(),
+        public_url="http://localhost:8000",
+        mail_from="Pergola <no-reply@example.com>",
+    )
 
 
 @pytest.fixture(scope="session")

@@ -27,6 +27,7 @@ class LiveServer:
             "DATABASE_URL": database_url,
             "SECRET_KEY": secrets.token_hex(),
             "PUBLIC_URL": self.url,
+            "MAIL_FROM": "Pergola <no-reply@example.com>",
             "SMTP_HOST": LOOPBACK,
             "SMTP_PORT": str(inbox.port),
             "SMTP_SECURITY": "none",
@@ -40,6 +41,8 @@ class LiveServer:
             self.process = await asyncio.create_subprocess_exec(
                 *(sys.executable, "-m", "uvicorn", "pergola.main:create_app", "--factory"),
                 *(f"--host={LOOPBACK}", f"--port={self.port}", f"--workers={self.worker_count}"),
+                # The defaults of 5 s close connections and kill workers on a loaded machine.
+                *("--timeout-keep-alive=120", "--timeout-worker-healthcheck=20"),
                 env={**os.environ, **self.environment},
                 stdout=log_file,
                 stderr=log_file,
@@ -71,7 +74,7 @@ async def run_live_server(database_url, log_directory, *, worker_count=2):
             log_path=log_directory / "server.log",
             worker_count=worker_count,
         )
-        settings = Settings(database_url=database_url, secret_key=server.environment["SECRET_KEY"])
+        settings = Settings(**{name.lower(): value for name, value in server.environment.items()})
         # This in-process application only gives `Accounts` its database sessions.
         async with run_app(settings) as app:
             server.accounts = Accounts(app, server.url)

@@ -12,12 +12,23 @@ from pergola.main import create_app
 def _set_required_variables(monkeypatch):
     monkeypatch.setenv("DATABASE_URL", "postgresql://localhost/unused")
     monkeypatch.setenv("SECRET_KEY", secrets.token_hex())
+    monkeypatch.setenv("PUBLIC_URL", "https://api.example.com")
+    monkeypatch.setenv("MAIL_FROM", "Pergola <no-reply@example.com>")
 
 
-def test_production_entry_requires_a_secret(monkeypatch):
-    monkeypatch.delenv("SECRET_KEY")
+@pytest.mark.parametrize("name", ["SECRET_KEY", "PUBLIC_URL", "MAIL_FROM"])
+def test_production_entry_requires_the_setting(monkeypatch, name):
+    monkeypatch.delenv(name)
 
-    with pytest.raises(ValidationError, match="secret_key"):
+    with pytest.raises(ValidationError, match=name.lower()):
+        create_app()
+
+
+@pytest.mark.parametrize("name", ["PUBLIC_URL", "MAIL_FROM"])
+def test_production_entry_refuses_a_bare_host_name(monkeypatch, name):
+    monkeypatch.setenv(name, "api.example.com")
+
+    with pytest.raises(ValidationError, match=name.lower()):
         create_app()
 
 

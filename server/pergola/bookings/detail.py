@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import Boolean, bindparam, case, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller
@@ -28,6 +28,10 @@ BOOKING_QUERY = select(
     exists().where(BookingMove.booking_id == Booking.id).label("has_moves"),
 ).where(Booking.id == bindparam("booking_id"))
 
+# The team's addresses are for owners only, as in `GET /members`.
+VISIBLE_EMAIL = case(
+    (or_(bindparam("is_owner", type_=Boolean()), Member.id == bindparam("caller_id")), Member.email)
+)
 EVENTS_QUERY = (
     select(
         BookingEvent.id,
@@ -36,7 +40,7 @@ EVENTS_QUERY = (
         BookingEvent.to_status,
         BookingEvent.changes,
         BookingEvent.member_id,
-        func.coalesce(func.nullif(User.name, ""), Member.email).label("member_name"),
+        func.coalesce(func.nullif(User.name, ""), VISIBLE_EMAIL).label("member_name"),
         Member.role.label("member_role"),
         BookingEvent.at,
     )
@@ -57,7 +61,13 @@ async def load_booking_detail(
     caller.require_record_access("booking", booking_id, row["property_id"])
     return BookingDetail(
         **summarize_booking(row, caller=caller, now=get_now()),
-        events=await fetch_rows(session, EVENTS_QUERY, booking_id=booking_id),
+        events=await fetch_rows(
+            session,
+            EVENTS_QUERY,
+            booking_id=booking_id,
+            is_owner=caller.is_owner,
+            caller_id=caller.member_id,
+        ),
         segments=await load_segments(session, booking_id) if row["has_moves"] else [],
     )
 

@@ -70,7 +70,10 @@ class HistoryEvent(ResponseModel):
         "mid-stay move adds `move_date`."
     )
     member_id: UUID
-    member_name: str | None = Field(description="Null after the account is deleted.")
+    member_name: str | None = Field(
+        description="The member's name, or else their email, which staff see only for themselves. "
+        "Null when there is neither, as after the account is deleted."
+    )
     member_role: MemberRole
     at: datetime
 

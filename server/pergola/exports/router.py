@@ -8,7 +8,7 @@ from fastapi import APIRouter, Depends, Query, Request, Response
 from fastapi.responses import StreamingResponse
 
 from pergola.access import CallerDependency, OwnerDependency, ScopeParameter
-from pergola.database import SessionDependency
+from pergola.database import SessionDependency, use_bulk_pool
 from pergola.dates import MAX_DATE, MIN_DATE, ONE_DAY, DateRange
 from pergola.exports import calendar_feeds
 from pergola.exports.bookings_csv import generate_bookings_csv
@@ -46,7 +46,9 @@ def build_download_headers(file_name: str) -> dict[str, str]:
 
 
 @router.get(
-    "/exports/bookings.csv", response_class=CsvResponse, dependencies=[Depends(begin_snapshot)]
+    "/exports/bookings.csv",
+    response_class=CsvResponse,
+    dependencies=[Depends(use_bulk_pool), Depends(begin_snapshot)],
 )
 async def export_bookings(
     *,

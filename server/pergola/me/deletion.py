@@ -13,7 +13,7 @@ from pergola.members.service import (
     mark_revoked,
     publish_member_change,
 )
-from pergola.orgs.models import Organisation
+from pergola.orgs.locks import lock_org
 from pergola.orgs.schemas import OrgRead
 from pergola.orgs.service import delete_org, list_memberships
 
@@ -29,24 +29,17 @@ async def plan_deletion(session: AsyncSession, *, user: User) -> DeletionPlan:
     return plan
 
 
-async def lock_teams(session: AsyncSession, *, user: User) -> None:
-    """Lock the user's organisations and their members, so that the plan holds until the commit."""
-    org_ids = select(Member.org_id).where(Member.email == user.email)
-    await session.execute(
-        select(Organisation.id)
-        .where(Organisation.id.in_(org_ids))
-        .order_by(Organisation.id)
-        .with_for_update()
-    )
-    # Accepting an invitation changes a member without the organisation's lock.
-    await session.execute(
-        select(Member.id).where(Member.org_id.in_(org_ids)).with_for_update(key_share=True)
-    )
+async def lock_orgs(session: AsyncSession, *, user: User) -> None:
+    """Lock the user's organisations, so that the plan holds until the commit."""
+    for org_id in await session.scalars(
+        select(Member.org_id).where(Member.email == user.email).order_by(Member.org_id)
+    ):
+        await lock_org(session, org_id, is_exclusive=True)
 
 
 async def delete_account(session: AsyncSession, *, user_subject: str, confirmation: str) -> None:
     user = await lock_user(session, user_subject, is_exclusive=True)
-    await lock_teams(session, user=user)
+    await lock_orgs(session, user=user)
     plan = await plan_deletion(session, user=user)
     if plan.orgs_needing_owner:
         org_id = plan.orgs_needing_owner[0].id

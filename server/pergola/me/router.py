@@ -1,10 +1,10 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from pergola.auth.access_tokens import UserSubject
 from pergola.auth.users import UserDependency
-from pergola.database import SessionDependency
+from pergola.database import SessionDependency, use_bulk_pool
 from pergola.me import deletion, service
 from pergola.me.schemas import AccountDeletion, DeletionPlan, Profile, ProfileUpdate
 from pergola.members.invitations import accept_invitations
@@ -31,7 +31,7 @@ async def get_deletion_plan(session: SessionDependency, user: UserDependency) ->
     return await deletion.plan_deletion(session, user=user)
 
 
-@router.delete("", status_code=HTTPStatus.NO_CONTENT)
+@router.delete("", status_code=HTTPStatus.NO_CONTENT, dependencies=[Depends(use_bulk_pool)])
 async def delete_account(
     session: SessionDependency, user_subject: UserSubject, body: AccountDeletion | None = None
 ) -> None:

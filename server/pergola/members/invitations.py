@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pergola.access import Caller
+from pergola.access import Caller, lock_as_owner
 from pergola.auth.models import User
 from pergola.database import SessionFactory
 from pergola.errors import ConflictError
@@ -14,6 +14,7 @@ from pergola.mail import Mailer, render_email
 from pergola.members import service
 from pergola.members.models import Member, MemberRole, MemberStatus
 from pergola.members.schemas import MemberCreate, MemberRead
+from pergola.orgs.locks import lock_org
 from pergola.orgs.models import Organisation
 from pergola.rate_limits.service import RateLimit, consume_rate_limit, refund_when_unavailable
 
@@ -86,11 +87,11 @@ async def invite_member(
     )
 
     async with session_factory.begin() as save_session:
-        await service.lock_team(save_session, caller=caller)
+        caller = await lock_as_owner(save_session, caller)
         member = await find_former_member(save_session, org_id=caller.org_id, email=body.email)
         member = member or Member(org_id=caller.org_id, email=body.email)
         member.role = body.role
-        member.property_ids = property_ids
+        member.property_ids = sorted(caller.org_property_ids.intersection(property_ids))
         member.status = MemberStatus.INVITED
         save_session.add(member)
         await save_session.flush()
@@ -120,11 +121,16 @@ async def resend_invitation(
 
 
 async def accept_invitations(session: AsyncSession, *, user: User) -> None:
-    members = await session.scalars(
-        update(Member)
-        .where(Member.email == user.email, Member.status == MemberStatus.INVITED)
-        .values(user_subject=user.subject, status=MemberStatus.ACTIVE)
-        .returning(Member)
-    )
-    for member in members:
-        await service.publish_member_change(session, member)
+    is_invited = (Member.email == user.email) & (Member.status == MemberStatus.INVITED)
+    for org_id in await session.scalars(
+        select(Member.org_id).where(is_invited).order_by(Member.org_id)
+    ):
+        await lock_org(session, org_id, is_exclusive=False)
+        member = await session.scalar(
+            update(Member)
+            .where(is_invited, Member.org_id == org_id)
+            .values(user_subject=user.subject, status=MemberStatus.ACTIVE)
+            .returning(Member)
+        )
+        if member:
+            await service.publish_member_change(session, member)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from pergola.access import OwnerDependency
+from pergola.access import ExclusiveOwnerDependency, OwnerDependency
 from pergola.database import SessionDependency, SessionFactoryDependency
 from pergola.mail import MailerDependency
 from pergola.members import invitations, service
@@ -46,13 +46,13 @@ async def resend_invitation(
 
 @router.patch("/{member_id}")
 async def update_member(
-    member_id: UUID, body: MemberUpdate, session: SessionDependency, owner: OwnerDependency
+    member_id: UUID, body: MemberUpdate, session: SessionDependency, owner: ExclusiveOwnerDependency
 ) -> MemberRead:
     return await service.update_member(session, caller=owner, member_id=member_id, body=body)
 
 
 @router.delete("/{member_id}", status_code=HTTPStatus.NO_CONTENT)
 async def revoke_member(
-    member_id: UUID, session: SessionDependency, owner: OwnerDependency
+    member_id: UUID, session: SessionDependency, owner: ExclusiveOwnerDependency
 ) -> None:
-    await service.revoke_member(session, caller=owner, member_id=member_id)
+    await service.end_membership(session, caller=owner, member_id=member_id)

@@ -1,4 +1,4 @@
-"""Lists, changes and revokes members. Every change holds the organisation's lock."""
+"""Lists, changes and revokes members. Every change needs the organisation's exclusive lock."""
 
 from collections.abc import Iterable
 from uuid import UUID
@@ -8,11 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller
 from pergola.auth.models import User
-from pergola.errors import ConflictError, ForbiddenError, NotFoundError
+from pergola.errors import ConflictError, NotFoundError
 from pergola.events.publisher import Change, publish_change
 from pergola.members.models import Member, MemberRole, MemberStatus
 from pergola.members.schemas import MemberRead, MemberUpdate
-from pergola.orgs.service import lock_org
 
 IS_ACTIVE = Member.status == MemberStatus.ACTIVE
 IS_ACTIVE_OWNER = and_(IS_ACTIVE, Member.role == MemberRole.OWNER)
@@ -51,7 +50,7 @@ async def read_member(session: AsyncSession, *, caller: Caller, member_id: UUID)
 
 
 async def load_member(session: AsyncSession, *, caller: Caller, member_id: UUID) -> Member:
-    member = await session.get(Member, member_id, with_for_update={"key_share": True})
+    member = await session.get(Member, member_id)
     if member is None or member.org_id != caller.org_id or member.status == MemberStatus.REVOKED:
         raise NotFoundError("member", member_id)
     return member
@@ -59,15 +58,6 @@ async def load_member(session: AsyncSession, *, caller: Caller, member_id: UUID)
 
 async def has_member(session: AsyncSession, *conditions: ColumnElement[bool]) -> bool:
     return bool(await session.scalar(select(exists().where(*conditions))))
-
-
-async def lock_team(session: AsyncSession, *, caller: Caller) -> None:
-    """Lock the organisation, then check the caller again: the last holder may have revoked them."""
-    await lock_org(session, caller.org_id, blocks_writers=False)
-    if not await has_member(session, Member.id == caller.member_id, IS_ACTIVE):
-        raise ForbiddenError("not_a_member", "the caller's membership was revoked")
-    if not await has_member(session, Member.id == caller.member_id, IS_ACTIVE_OWNER):
-        raise ForbiddenError("owner_only", "the caller's role must be owner")
 
 
 async def require_active_owner(session: AsyncSession, org_id: UUID) -> None:
@@ -87,7 +77,6 @@ def resolve_assignments(
 async def update_member(
     session: AsyncSession, *, caller: Caller, member_id: UUID, body: MemberUpdate
 ) -> MemberRead:
-    await lock_team(session, caller=caller)
     member = await load_member(session, caller=caller, member_id=member_id)
     changes = body.model_dump(exclude_unset=True)
     current_property_ids = caller.org_property_ids.intersection(member.property_ids)
@@ -114,13 +103,3 @@ async def end_membership(session: AsyncSession, *, caller: Caller, member_id: UU
     mark_revoked(member)
     await require_active_owner(session, caller.org_id)
     await publish_member_change(session, member)
-
-
-async def revoke_member(session: AsyncSession, *, caller: Caller, member_id: UUID) -> None:
-    await lock_team(session, caller=caller)
-    await end_membership(session, caller=caller, member_id=member_id)
-
-
-async def leave_org(session: AsyncSession, *, caller: Caller) -> None:
-    await lock_org(session, caller.org_id, blocks_writers=False)
-    await end_membership(session, caller=caller, member_id=caller.member_id)

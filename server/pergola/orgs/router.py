@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from pergola.access import load_caller
+from pergola.access import load_caller, lock_as_owner, reload_caller
 from pergola.auth.access_tokens import UserSubject
 from pergola.auth.users import UserDependency
 from pergola.database import SessionDependency
@@ -31,11 +31,12 @@ async def update_org(
     org_id: UUID, body: OrgUpdate, session: SessionDependency, user_subject: UserSubject
 ) -> OrgRead:
     caller = await load_caller(session, user_subject=user_subject, org_id=org_id)
-    caller.require_owner()
+    await lock_as_owner(session, caller)
     return OrgRead.model_validate(await service.update_org(session, org_id=org_id, body=body))
 
 
 @router.post("/{org_id}/leave", status_code=HTTPStatus.NO_CONTENT)
 async def leave_org(org_id: UUID, session: SessionDependency, user_subject: UserSubject) -> None:
     caller = await load_caller(session, user_subject=user_subject, org_id=org_id)
-    await members.leave_org(session, caller=caller)
+    caller = await reload_caller(session, caller, is_exclusive=True)
+    await members.end_membership(session, caller=caller, member_id=caller.member_id)

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.auth.models import User
 from pergola.bookings.models import Booking
-from pergola.errors import ConflictError, NotFoundError
+from pergola.errors import ConflictError
 from pergola.events.publisher import Change, publish_change
 from pergola.idempotency import insert_once
 from pergola.members.models import Member, MemberRole, MemberStatus
@@ -25,21 +25,6 @@ async def list_memberships(
         .order_by(Organisation.name, Organisation.id)
     )
     return result.all()
-
-
-async def lock_org(session: AsyncSession, org_id: UUID, *, blocks_writers: bool) -> Organisation:
-    """Serialise changes to the organisation and its members until the commit.
-
-    With `blocks_writers`, also wait for and exclude every other write in the organisation.
-    """
-    org = await session.scalar(
-        select(Organisation)
-        .where(Organisation.id == org_id)
-        .with_for_update(key_share=not blocks_writers)
-    )
-    if org is None:
-        raise NotFoundError("organisation", org_id)
-    return org
 
 
 async def create_org(session: AsyncSession, *, user: User, body: OrgCreate) -> Organisation:
@@ -71,8 +56,9 @@ async def require_no_bookings(session: AsyncSession, org_id: UUID) -> None:
 
 
 async def update_org(session: AsyncSession, *, org_id: UUID, body: OrgUpdate) -> Organisation:
+    """Needs the organisation's exclusive lock, so that no write uses an outdated currency."""
     changes = body.model_dump(exclude_unset=True)
-    org = await lock_org(session, org_id, blocks_writers="currency" in changes)
+    org = await session.get_one(Organisation, org_id)
     if changes.get("currency", org.currency) != org.currency:
         await require_no_bookings(session, org_id)
     for field, value in changes.items():

@@ -2,7 +2,12 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from pergola.access import CallerDependency, OwnerDependency, ScopeParameter
+from pergola.access import (
+    CallerDependency,
+    ExclusiveOwnerDependency,
+    OwnerDependency,
+    ScopeParameter,
+)
 from pergola.database import SessionDependency, match_any
 from pergola.properties import service, unit_changes
 from pergola.properties.models import Unit
@@ -48,7 +53,7 @@ async def update_property(
 
 @router.delete("/properties/{property_id}", status_code=204)
 async def delete_property(
-    session: SessionDependency, owner: OwnerDependency, property_id: UUID
+    session: SessionDependency, owner: ExclusiveOwnerDependency, property_id: UUID
 ) -> None:
     """Delete a property that has no bookings, with its units and blocks."""
     await service.delete_property(session, owner, property_id=property_id)

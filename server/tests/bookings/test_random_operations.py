@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from pergola.bookings.models import COUNTED_STATUSES, Channel
 from pergola.dates import DateRange
-from pergola.inventory.models import PropertyDailyTotal, UnitNight
+from pergola.inventory.models import PropertyDailyTotal, UnitNight, UnitServicePeriod
 from tests.bookings.api_calls import build_dates, get_booking, get_march_revenue, list_bookings
 from tests.bookings.random_operations import CREATE_OPERATION, OPERATION, HotelDriver
 from tests.conftest import NOW
@@ -44,9 +44,10 @@ async def test_random_operations_keep_the_inventory_consistent(
     async with app.state.session_factory() as session:
         nights = await load_rows(session, UnitNight, hotel)
         totals = await load_rows(session, PropertyDailyTotal, hotel)
+        periods = await load_rows(session, UnitServicePeriod, hotel)
     held_nights = Counter((str(night.unit_id), night.date) for night in nights)
     assert await count_claimed_nights(owner, units) == held_nights
-    assert sum_daily_totals(totals) == sum_sold_nights(nights)
+    assert sum_daily_totals(totals) == sum_nights(nights, periods)
 
 
 async def load_rows(session, model, hotel):
@@ -83,9 +84,19 @@ def list_nights(claim):
     return DateRange(start, end).list_dates()
 
 
-def sum_sold_nights(nights):
+def is_in_service(night, periods):
+    return any(
+        period.unit_id == night.unit_id and period.start_date <= night.date < period.end_date
+        for period in periods
+    )
+
+
+def sum_nights(nights, periods):
     sums = Counter()
     for night in nights:
+        if night.block_id and is_in_service(night, periods):
+            sums[night.date, "nights_blocked"] += 1
+        sums[night.date, "gbv"] += night.gbv
         if night.sold_channel:
             sums[night.date, f"{night.sold_channel}_nights"] += 1
             sums[night.date, f"{night.sold_channel}_revenue"] += night.room_revenue
@@ -94,4 +105,5 @@ def sum_sold_nights(nights):
 
 def sum_daily_totals(totals):
     columns = [f"{channel}_{measure}" for channel in Channel for measure in ("nights", "revenue")]
+    columns += ["nights_blocked", "gbv"]
     return Counter({(row.date, name): getattr(row, name) for row in totals for name in columns})

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from pergola.members.models import MemberRole
-from pergola.orgs.service import lock_org
+from pergola.orgs.locks import lock_org
 from tests.factories import invite_member, read_json
 from tests.polling import wait_until_blocked
 
@@ -32,7 +32,7 @@ async def leave_org(caller):
 
 async def race_requests(app, session, org_id, *requests):
     """Release `requests` together, once each has been authorised, and return sorted statuses."""
-    await lock_org(session, org_id, blocks_writers=False)
+    await lock_org(session, org_id, is_exclusive=True)
     responses = asyncio.gather(*requests)
     await wait_until_blocked(app, len(requests))
     await session.commit()

@@ -2,6 +2,7 @@ import asyncio
 from uuid import UUID
 
 from pergola.inventory.locks import lock_properties
+from pergola.orgs.locks import lock_org
 from pergola.orgs.schemas import OrgUpdate
 from pergola.orgs.service import update_org
 from tests.factories import build_booking, create_booking, read_json
@@ -42,6 +43,7 @@ async def test_currency_change_waits_for_a_booking_in_progress(app, session, own
 
 
 async def test_booking_waits_for_a_currency_change_in_progress(app, session, owner, unit):
+    await lock_org(session, owner.member.org_id, is_exclusive=True)
     await update_org(session, org_id=owner.member.org_id, body=OrgUpdate(currency="JPY"))
     body = build_booking(unit, room_revenue="100.50")
     booking_task = asyncio.create_task(owner.post("/bookings", json=body))
