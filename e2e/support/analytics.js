@@ -1,5 +1,6 @@
 const { readFile } = require('node:fs/promises');
 
+const { Account } = require('./account');
 const { API_URL } = require('./addresses');
 const { openTab } = require('./app');
 
@@ -43,6 +44,19 @@ function addFirstNight(account, unit, { monthOffset = 0, ...values } = {}) {
   return account.addBooking(unit, { check_in: checkIn, check_out: checkOut, ...values });
 }
 
+/** Adds a confirmed stay from `firstDay` of next month, whose nights are all booked ahead. */
+function addNextMonthStay(account, unit, { firstDay = 1, nightCount = 3, ...values } = {}) {
+  const [checkIn, checkOut] = [firstDay, firstDay + nightCount].map((day) => getMonthDate(account, 1, day));
+  return account.addBooking(unit, { check_in: checkIn, check_out: checkOut, ...values });
+}
+
+/** Resolves with the owner of a new organisation and the units of its only property. */
+async function createOwnerWithUnits(organisationValues) {
+  const owner = await Account.signIn();
+  await owner.addOrganisation(organisationValues);
+  return { owner, units: (await owner.addProperty()).units };
+}
+
 /** Leaves the requests to `path` unanswered. */
 function stallRequests(page, path) {
   return page.route(`${API_URL}${path}?*`, () => {});
@@ -60,6 +74,8 @@ async function readSharedFile(page, button) {
 
 module.exports = {
   addFirstNight,
+  addNextMonthStay,
+  createOwnerWithUnits,
   failRequests,
   getMetric,
   getMonthDate,

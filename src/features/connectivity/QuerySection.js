@@ -19,7 +19,7 @@ export function QuerySection({ query, skeleton, className = '', children }) {
   );
 
   return (
-    <QueryView query={query} skeleton={sizedSkeleton}>
+    <QueryView query={query} skeleton={sizedSkeleton} className="-mb-10 -mt-4">
       {(data) => (
         <View className={className} onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>
           {children(data)}

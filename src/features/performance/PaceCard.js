@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { BreakdownRow } from '../../components';
+import { joinDetails } from '../../utils/text';
 import { useMoneyFormatter } from '../session/sessionHooks';
 import { describeChange } from './changeDescriptions';
 import { formatNightCount } from './metricFormats';
@@ -11,14 +12,8 @@ export function PaceCard({ report: { pace }, onExplain }) {
   const formatAmount = useMoneyFormatter();
   const hasPreviousYear = pace.some((entry) => entry.previous_year);
 
-  function describeSales({ nights_sold: nightCount, previous_year: previous }) {
-    const nights = formatNightCount(nightCount);
-    if (!previous) return nights;
-    return t('pace.salesAndPrevious', {
-      nights,
-      previousRevenue: formatAmount(previous.room_revenue),
-      previousNights: formatNightCount(previous.nights_sold),
-    });
+  function describeSales(sales) {
+    return joinDetails([formatAmount(sales.room_revenue), formatNightCount(sales.nights_sold)]);
   }
 
   return (
@@ -27,8 +22,10 @@ export function PaceCard({ report: { pace }, onExplain }) {
         <BreakdownRow
           key={entry.day_count}
           title={t('pace.window', { count: entry.day_count })}
-          value={formatAmount(entry.room_revenue)}
-          caption={describeSales(entry)}
+          value={describeSales(entry)}
+          caption={
+            entry.previous_year && t('comparison.previous', { value: describeSales(entry.previous_year) })
+          }
           delta={entry.change && describeChange(entry.change.room_revenue)}
           onPress={() => onExplain('pace')}
         />

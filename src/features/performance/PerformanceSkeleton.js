@@ -4,9 +4,8 @@ import { MetricCardsSkeleton, MetricRowSkeleton } from './MetricSkeleton';
 export function PerformanceSkeleton() {
   return (
     <>
-      <Card className="gap-3">
+      <Card className="h-[244px] justify-between">
         <SkeletonBlock className="h-5 w-24" />
-        <MetricRowSkeleton />
         <MetricRowSkeleton />
         <MetricRowSkeleton />
       </Card>

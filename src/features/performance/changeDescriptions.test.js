@@ -1,0 +1,17 @@
+import { describeChange, describePointChange } from './changeDescriptions';
+
+test('a fall is spoken with its direction', () => {
+  expect(describeChange(-0.03)).toEqual({ direction: 'down', text: '3%', accessibilityLabel: 'Down 3%' });
+});
+
+test('a change that rounds to 0% is level', () => {
+  expect(describeChange(0.004)).toEqual({ direction: 'flat', text: 'Level' });
+});
+
+test('a change on zero has no percentage', () => {
+  expect(describeChange(null).text).toBe('None last year');
+});
+
+test('an occupancy change is in points', () => {
+  expect(describePointChange(0.05).text).toBe('5 points');
+});

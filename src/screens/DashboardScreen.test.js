@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildMembership, buildProperty } from '../../test/factories';
+import { neverRespond } from '../../test/fakeApi';
+import { renderScreen } from '../../test/renderScreen';
+import { DashboardScreen } from './DashboardScreen';
+
+const METRICS = {
+  room_revenue: '300.00',
+  nights_sold: 1,
+  units_available: 2,
+  occupancy: 0.5,
+  adr: '300.00',
+  revpar: '150.00',
+};
+const UNANSWERED_ROUTES = { 'GET /stats': neverRespond, 'GET /bookings/frontdesk': neverRespond };
+
+function renderJanuary({ today, elapsedEndDate }) {
+  const period = { ...METRICS, gbv: '900.00', start_date: '2027-01-01', end_date: '2027-02-01' };
+  const periodToDate = { ...period, end_date: elapsedEndDate };
+  const stats = {
+    today,
+    tonight: METRICS,
+    month_to_date: periodToDate,
+    period,
+    period_to_date: periodToDate,
+    change: { gbv: 0.12, nights_sold: -0.03 },
+    trend_interval: 'day',
+    trend: [{ ...METRICS, date: today, end_date: elapsedEndDate }],
+  };
+  return renderScreen(DashboardScreen, { routes: { ...UNANSWERED_ROUTES, 'GET /stats': stats } });
+}
+
+test('no request waits for another, and none is sent twice', async () => {
+  const routes = { ...UNANSWERED_ROUTES, 'GET /properties': neverRespond };
+  const { api } = await renderScreen(DashboardScreen, { routes });
+  expect(Object.keys(routes).map((route) => api.getRequests(route).length)).toEqual([1, 1, 1]);
+});
+
+test('staff in all properties request no analytics', async () => {
+  const properties = [buildProperty(), buildProperty({ id: 'property-2' })];
+  const membership = buildMembership({ role: 'staff', property_ids: properties.map(({ id }) => id) });
+  const { api } = await renderScreen(DashboardScreen, { membership, properties, routes: UNANSWERED_ROUTES });
+  expect(api.getRequests('GET /stats')).toEqual([]);
+});
+
+test('during a period a change names the elapsed dates that it covers', async () => {
+  await renderJanuary({ today: '2027-01-10', elapsedEndDate: '2027-01-11' });
+  expect(screen.getByText('12% so far')).toBeOnTheScreen();
+  expect(screen.getByText('So far: 1–10 Jan against last year')).toBeOnTheScreen();
+});
+
+test("on a period's last day a change covers all of it", async () => {
+  await renderJanuary({ today: '2027-01-31', elapsedEndDate: '2027-02-01' });
+  expect(screen.getByText('12% on last year')).toBeOnTheScreen();
+});
