@@ -43,6 +43,17 @@ test.describe('early check-out', () => {
     await expect(getField(page, 'Room revenue')).toContainText('€612.50');
   });
 
+  test('closing the sheet asks before discarding a typed amount', async ({ addStay, openDesk }) => {
+    await addStay(FIVE_NIGHT_STAY);
+    const page = await openDesk('In-house');
+    await openSheet(page, 'Check out');
+    await page.getByRole('radio', { name: 'Another amount' }).click();
+    await page.getByLabel('Amount for the whole stay').fill('600');
+    await getButton(page, 'Close').click();
+    await getButton(page, 'Keep editing').click();
+    await expect(page.getByLabel('Amount for the whole stay')).toHaveValue('600');
+  });
+
   test('an empty typed amount is refused', async ({ addStay, openDesk }) => {
     await addStay(FIVE_NIGHT_STAY);
     const sheet = await openSheet(await openDesk('In-house'), 'Check out');

@@ -4,6 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../components/sheets/useConfirm';
 
+export function getDiscardDialogProps(t) {
+  return {
+    title: t('common:discard.title'),
+    message: t('common:discard.message'),
+    confirmLabel: t('common:discard.confirm'),
+    cancelLabel: t('common:discard.cancel'),
+    destructive: true,
+  };
+}
+
 /** Asks before an edited form is left. Call `allowLeaving` before navigating away after a save. */
 export function useDiscardConfirmation(isDirty) {
   const { t } = useTranslation();
@@ -11,18 +21,9 @@ export function useDiscardConfirmation(isDirty) {
   const { confirm, confirmDialog } = useConfirm();
   const isLeavingAllowed = useRef(false);
 
-  function confirmDiscard() {
-    return confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      destructive: true,
-    });
-  }
-
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isLeavingAllowed.current || (await confirm(getDiscardDialogProps(t))))
+      navigation.dispatch(data.action);
   });
 
   function allowLeaving() {

@@ -36,6 +36,7 @@ export function FrontDeskList({
 
   return (
     <FlatList
+      role="list"
       data={[...frontDesk[listName], ...ownerStays]}
       renderItem={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}

@@ -38,6 +38,17 @@ function pressFirstButton(name) {
   return fireEvent.press(screen.getAllByRole('button', { name })[0]);
 }
 
+async function openExtendSheet() {
+  const booking = buildBooking({ id: '1', status: 'in_house', allowed_actions: ['check_out', 'extend'] });
+  const context = await renderFrontDesk(
+    { in_house: [booking] },
+    { params: { segment: 'in_house' }, routes: { 'GET /bookings/1': booking } },
+  );
+  await pressFirstButton('Extend');
+  await flushRequests();
+  return context;
+}
+
 beforeEach(() => jest.clearAllMocks());
 
 test('a change re-renders only the changed card', async () => {
@@ -99,14 +110,15 @@ test('a guest without a phone number has no Call button', async () => {
   expect(screen.getAllByRole('button', { name: 'Call' })).toHaveLength(1);
 });
 
-test('Android back closes the Extend sheet', async () => {
-  const booking = buildBooking({ id: '1', status: 'in_house', allowed_actions: ['check_out', 'extend'] });
-  await renderFrontDesk(
-    { in_house: [booking] },
-    { params: { segment: 'in_house' }, routes: { 'GET /bookings/1': booking } },
-  );
-  await pressFirstButton('Extend');
+test('a double tap that opens the Extend sheet does not submit it', async () => {
+  const { api } = await openExtendSheet();
+  await fireEvent.press(screen.getByRole('button', { name: /^Extend to/ }));
   await flushRequests();
+  expect(api.getRequests('PATCH /bookings/1')).toEqual([]);
+});
+
+test('Android back closes the Extend sheet', async () => {
+  await openExtendSheet();
   await fireEvent(screen.getByLabelText('Extend stay'), 'requestClose');
   expect(screen.queryByText('Extend stay')).toBeNull();
 });

@@ -11,7 +11,7 @@ import { countStayedNights } from './actionRules';
 import { TotalSheet } from './TotalSheet';
 import { useBookingWrites } from './useBookingWrites';
 
-export function EarlyCheckOutSheet({ initialBooking, onClose }) {
+export function EarlyCheckOutSheet({ initialBooking, ...sheetProps }) {
   const { t } = useTranslation('bookings');
   const { today, currency_precision: precision } = useOrganisation();
   const { currentData: booking = initialBooking } = useGetBookingQuery(initialBooking.id);
@@ -43,7 +43,7 @@ export function EarlyCheckOutSheet({ initialBooking, onClose }) {
       options={options}
       submitLabel={t('actions.check_out')}
       onSubmit={(amount) => applyTransition('check_out', booking, { room_revenue: amount })}
-      onClose={onClose}
+      {...sheetProps}
     >
       <Notice
         tone="inHouse"

@@ -15,7 +15,7 @@ function getDefaultAddedNightCount({ status, check_out: checkOut }, today) {
   return status === 'in_house' ? Math.max(countNights(checkOut, today) + 1, 1) : 1;
 }
 
-export function ExtendSheet({ initialBooking, onClose }) {
+export function ExtendSheet({ initialBooking, ...sheetProps }) {
   const { t } = useTranslation('bookings');
   const { today, currency_precision: precision } = useOrganisation();
   const formatAmount = useMoneyFormatter();
@@ -66,7 +66,7 @@ export function ExtendSheet({ initialBooking, onClose }) {
       options={options}
       submitLabel={t('extend.submit', { date })}
       onSubmit={extendStay}
-      onClose={onClose}
+      {...sheetProps}
     >
       <FormStepper
         form={form}

@@ -1,58 +1,50 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText, BottomSheet, Button, FormAmountField, Icon } from '../../../components';
+import { AppText, BottomSheet, Button, FormAmountField, useConfirm } from '../../../components';
+import { getDiscardDialogProps } from '../../../hooks/useDiscardConfirmation';
 import { parseAmount } from '../../../utils/amounts';
 import { useWriteDisabledReason } from '../../connectivity/connectivityHooks';
 import { useFormDraft } from '../../drafts/draftHooks';
-import { useMoneyFormatter, useOrganisation } from '../../session/sessionHooks';
+import { useOrganisation } from '../../session/sessionHooks';
 import { ConflictNotice } from '../ConflictNotice';
+import { TotalOption } from './TotalOption';
+import { DOUBLE_TAP_INTERVAL_MS } from './usePendingActions';
 
 const TYPED_TOTAL = 'typed';
 
-function TotalOption({ label, description, amount, selected, onPress }) {
-  const formatAmount = useMoneyFormatter();
-  const colorClasses = selected ? 'border-action bg-brandTint' : 'border-border bg-surface';
-  return (
-    <Pressable
-      role="radio"
-      aria-checked={selected}
-      onPress={onPress}
-      className={`min-h-14 flex-row items-center gap-2.5 rounded-row border px-3 py-2 active:opacity-70 ${colorClasses}`}
-    >
-      <Icon
-        name={selected ? 'radio-button-on' : 'radio-button-off'}
-        tone={selected ? 'action' : 'mutedText'}
-      />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="shrink">
-          <AppText variant="rowTitle">{label}</AppText>
-          {description ? (
-            <AppText variant="caption" tone="secondaryText">
-              {description}
-            </AppText>
-          ) : null}
-        </View>
-        {amount ? (
-          <AppText variant="cardTitle" tabular>
-            {formatAmount(amount)}
-          </AppText>
-        ) : null}
-      </View>
-    </Pressable>
-  );
+/** False until the second half of a double tap that mounted the component has passed. */
+function useAcceptsTaps() {
+  const [acceptsTaps, setAcceptsTaps] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return acceptsTaps;
 }
 
 /**
  * Asks for a stay's total: one of `options` ({value, label, description, amount}) or a typed amount.
- * `form` holds `total_option` and `typed_total`. The sheet closes once `onSubmit(amount)` resolves.
+ * `form` holds `total_option` and `typed_total`. `onSaved` runs once `onSubmit(amount)` resolves.
  */
-export function TotalSheet({ form, options, submitLabel, onSubmit, onClose, children, ...sheetProps }) {
+export function TotalSheet({
+  form,
+  options,
+  submitLabel,
+  onSubmit,
+  onSaved,
+  onClose,
+  children,
+  ...sheetProps
+}) {
   const { t } = useTranslation('bookings');
   const organisation = useOrganisation();
   const offlineReason = useWriteDisabledReason();
+  const acceptsTaps = useAcceptsTaps();
+  const { confirm, confirmDialog } = useConfirm();
+  const { isSubmitting } = form.formState;
   const [error, setError] = useState(null);
   const { field } = useController({ control: form.control, name: 'total_option' });
   useFormDraft(form, 'total');
@@ -61,25 +53,30 @@ export function TotalSheet({ form, options, submitLabel, onSubmit, onClose, chil
     const option = options.find(({ value }) => value === selectedValue);
     setError(null);
     await onSubmit(option?.amount ?? parseAmount(typedTotal, organisation.currency_precision)).then(
-      onClose,
+      onSaved,
       setError,
     );
   }
 
+  async function confirmClose() {
+    if (isSubmitting) return;
+    if (!form.getValues('typed_total') || (await confirm(getDiscardDialogProps(t)))) onClose();
+  }
+
   const footer = (
-    <>
+    <View className="gap-2" style={{ pointerEvents: acceptsTaps ? 'auto' : 'none' }}>
       <ConflictNotice error={error} onBeforeView={onClose} />
       <Button
         label={submitLabel}
-        loading={form.formState.isSubmitting}
+        loading={isSubmitting}
         disabledReason={offlineReason}
         onPress={form.handleSubmit(submitTotal)}
       />
-    </>
+    </View>
   );
 
   return (
-    <BottomSheet visible onClose={onClose} footer={footer} {...sheetProps}>
+    <BottomSheet visible onClose={confirmClose} footer={footer} {...sheetProps}>
       {children}
       <View role="radiogroup" aria-label={t('total.label')} className="gap-2">
         <AppText variant="label">{t('total.label')}</AppText>
@@ -102,6 +99,7 @@ export function TotalSheet({ form, options, submitLabel, onSubmit, onClose, chil
           rules={{ required: t('total.required') }}
         />
       ) : null}
+      {confirmDialog}
     </BottomSheet>
   );
 }

@@ -68,7 +68,7 @@ export function useBookingActions({ onDeleted } = {}) {
   }
 
   async function runWrite(action, booking) {
-    if (isDoubleTap()) return;
+    if (isDoubleTap() || pendingActions[booking.id]) return;
     const isEarlyCheckOut = action === 'check_out' && countStayedNights(booking, today) < booking.night_count;
     if (isEarlyCheckOut || action === 'extend') {
       setSheet({ action, booking });
@@ -97,12 +97,19 @@ export function useBookingActions({ onDeleted } = {}) {
     }
   });
 
+  function finishSheet() {
+    setSheet(null);
+    trackAction(sheet.action, sheet.booking.id);
+  }
+
   const Sheet = SHEETS[sheet?.action];
   const actionOverlays = (
     <>
       {callDialog}
       {confirmDialog}
-      {Sheet ? <Sheet initialBooking={sheet.booking} onClose={() => setSheet(null)} /> : null}
+      {Sheet ? (
+        <Sheet initialBooking={sheet.booking} onSaved={finishSheet} onClose={() => setSheet(null)} />
+      ) : null}
     </>
   );
 

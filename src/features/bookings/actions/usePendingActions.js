@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { baseApi } from '../../../api/baseApi';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * Tracks the write in progress on each booking: `pendingActions` maps a booking id to its action.
@@ -22,7 +22,10 @@ export function usePendingActions() {
     isWithinInterval.current = false;
   }
 
-  /** The action stays pending through the refetch, so that a button of the old status is never enabled. */
+  /**
+   * `write` is the request's promise, or undefined when it has already finished. The action stays pending
+   * through the refetch, so that a button of the old status is never enabled.
+   */
   async function trackAction(action, bookingId, write) {
     setPendingActions((actions) => ({ ...actions, [bookingId]: action }));
     await Promise.all([write, waitForDoubleTapInterval()]);
