@@ -119,6 +119,13 @@ test('staff are told why they cannot edit a completed booking', async ({
   ).toBeDisabled();
 });
 
+test('Edit opens the form with the booking', async ({ addStay, openDesk }) => {
+  await addStay();
+  const page = await openBooking(await openDesk());
+  await getButton(page, 'Edit').click();
+  await expect(page.getByRole('textbox', { name: 'Guest name' })).toHaveValue('Amelia Hart');
+});
+
 test('Book another unit opens a form with the same guest', async ({ addStay, openDesk }) => {
   await addStay();
   const page = await openBooking(await openDesk());

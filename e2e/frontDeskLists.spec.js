@@ -44,7 +44,7 @@ test('an overdue departure is first and marked', async ({ addStay, openDesk }) =
   await addStay({ from: -5, to: -2, unitIndex: 1, isInHouse: true, guest_name: 'Priya Nair' });
   const page = await openDesk('Departures');
   await expect(page.getByRole('listitem')).toHaveText([
-    /Priya Nair.*Due out 2 days ago/,
+    /Priya Nair.*2 days overdue/,
     /Amelia Hart.*Leaves today/,
   ]);
 });

@@ -2,14 +2,15 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
 
+/** A value that does not fit beside its label moves below it, so that an amount is never split. */
 export function LabeledValue({ label, value, onPress, className = '' }) {
-  const classes = `flex-row justify-between gap-4 py-1 ${className}`;
+  const classes = `flex-row flex-wrap justify-between gap-x-4 py-1 ${className}`;
   const content = (
     <>
-      <AppText tone="mutedText" className="max-w-[60%]">
+      <AppText tone="mutedText" className="max-w-full">
         {label}
       </AppText>
-      <AppText weight="semibold" tone={onPress ? 'action' : 'text'} align="right" className="flex-1">
+      <AppText weight="semibold" tone={onPress ? 'action' : 'text'} align="right" className="max-w-full grow">
         {value}
       </AppText>
     </>
@@ -20,7 +21,7 @@ export function LabeledValue({ label, value, onPress, className = '' }) {
     <Pressable
       role="button"
       onPress={onPress}
-      className={`${classes} min-h-11 items-center active:opacity-60`}
+      className={`${classes} min-h-11 content-center items-center active:opacity-60`}
     >
       {content}
     </Pressable>

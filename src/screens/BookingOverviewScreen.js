@@ -10,6 +10,7 @@ import { BookingCards } from '../features/bookings/overview/BookingCards';
 import { BookingMenu } from '../features/bookings/overview/BookingMenu';
 import { BookingSkeleton } from '../features/bookings/overview/BookingSkeleton';
 import { OfflineBanner } from '../features/connectivity/OfflineBanner';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 export function BookingOverviewScreen({ navigation, route }) {
   const { t } = useTranslation('bookings');
@@ -17,6 +18,7 @@ export function BookingOverviewScreen({ navigation, route }) {
   const query = useGetBookingQuery(bookingId);
   const booking = getAccessibleBooking(query);
   const { runAction, pendingActions, actionOverlays } = useBookingActions({ onDeleted: leaveScreen });
+  const titleContext = useIsNarrowScreen() ? 'narrow' : undefined;
   const hasButtons = booking && (booking.guest_phone || PRIMARY_ACTIONS[booking.status]);
 
   function leaveScreen() {
@@ -25,7 +27,11 @@ export function BookingOverviewScreen({ navigation, route }) {
 
   return (
     <StackScreen
-      title={booking ? t('overview.title', { reference: booking.reference }) : t('overview.untitled')}
+      title={
+        booking
+          ? t('overview.title', { reference: booking.reference, context: titleContext })
+          : t('overview.untitled')
+      }
       onBack={leaveScreen}
       headerRight={booking && <BookingMenu booking={booking} onAction={runAction} />}
       banner={<OfflineBanner query={query} />}

@@ -10,12 +10,13 @@ import { BookingStatusPill } from '../BookingStatusPill';
 
 function StayDate({ label, date, align }) {
   const today = useToday();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View className="flex-1">
       <AppText variant="caption" tone="mutedText" align={align}>
         {label}
       </AppText>
-      <AppText variant="cardTitle" align={align}>
+      <AppText variant={isNarrowScreen ? 'body' : 'cardTitle'} weight="bold" align={align}>
         {formatDate(date, 'weekday', today)}
       </AppText>
     </View>

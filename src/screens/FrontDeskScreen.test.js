@@ -1,16 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildBooking } from '../../../test/factories';
-import { respondWithError } from '../../../test/fakeApi';
-import { advanceTime, flushRequests, renderScreen } from '../../../test/renderScreen';
-import { baseApi } from '../../api/baseApi';
-import { FrontDeskScreen } from '../../screens/FrontDeskScreen';
-import { playSuccessHaptic } from '../../utils/haptics';
-import { formatGuestCount } from '../bookings/guestCount';
+import { buildBooking } from '../../test/factories';
+import { respondWithError } from '../../test/fakeApi';
+import { advanceTime, flushRequests, renderScreen } from '../../test/renderScreen';
+import { baseApi } from '../api/baseApi';
+import { formatGuestCount } from '../features/bookings/guestCount';
+import { playSuccessHaptic } from '../utils/haptics';
+import { FrontDeskScreen } from './FrontDeskScreen';
 
-jest.mock('../../utils/haptics');
+jest.mock('../utils/haptics');
 // A card calls formatGuestCount once per render, with its booking.
-jest.mock('../bookings/guestCount');
+jest.mock('../features/bookings/guestCount');
 
 const FRONT_DESK_ROUTE = 'GET /bookings/frontdesk';
 const [FIRST, SECOND, THIRD] = ['1', '2', '3'].map((id) => buildBooking({ id, guest_name: `Guest ${id}` }));
