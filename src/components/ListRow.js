@@ -6,6 +6,7 @@ import { Icon, IconDisc } from './Icon';
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   leading,
   value,
@@ -26,7 +27,12 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone={selected ? 'secondaryText' : 'mutedText'} className="mt-0.5">
+          <AppText
+            variant="caption"
+            tone={selected ? 'secondaryText' : 'mutedText'}
+            numberOfLines={subtitleLineCount}
+            className="mt-0.5"
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -1,12 +1,66 @@
-import { TabScreen } from '../components';
-import { OfflineBanner } from '../features/connectivity/OfflineBanner';
+import { useTranslation } from 'react-i18next';
+
+import { SegmentedControl, TabScreen } from '../components';
+import { useBlockSheets } from '../features/blocks/useBlockSheets';
+import { MonthView } from '../features/calendar/MonthView';
+import { PropertyPrompt } from '../features/calendar/PropertyPrompt';
+import { useCalendarLink } from '../features/calendar/useCalendarLink';
+import { useDraftState } from '../features/drafts/draftHooks';
 import { ScopeGate } from '../features/scope/ScopeGate';
+import { ALL_PROPERTIES } from '../features/scope/scopeRules';
 import { ScopeSwitcher } from '../features/scope/ScopeSwitcher';
+import { useScope } from '../features/scope/useScope';
+import { useToday } from '../features/session/sessionHooks';
+import { TimelineView } from '../features/timeline/TimelineView';
+import { getMonth } from '../utils/dates';
+
+const VIEWS = ['month', 'timeline'];
 
 export function CalendarScreen() {
+  const { t } = useTranslation('calendar');
+  const today = useToday();
+  const { scope, selectScope } = useScope();
+  const [view, setView] = useDraftState('view', 'month');
+  const [chosenMonth, setChosenMonth] = useDraftState('month', null);
+  const { openBlock, openNewBlock, blockSheets } = useBlockSheets();
+
+  useCalendarLink({
+    onShowDate: (date) => setChosenMonth(getMonth(date)),
+    onShowProperty(propertyId) {
+      const isEveryPropertyShown = view === 'timeline' && scope === ALL_PROPERTIES;
+      if (!isEveryPropertyShown) selectScope(propertyId);
+    },
+    onOpenBlock: openBlock,
+  });
+
+  function renderView() {
+    if (view === 'timeline') return <TimelineView key={scope} scope={scope} onOpenBlock={openBlock} />;
+    if (scope === ALL_PROPERTIES) return <PropertyPrompt />;
+    return (
+      <MonthView
+        propertyId={scope}
+        month={chosenMonth ?? getMonth(today)}
+        onChangeMonth={setChosenMonth}
+        onOpenBlock={openBlock}
+        onOpenNewBlock={openNewBlock}
+      />
+    );
+  }
+
   return (
-    <TabScreen title="Calendar" headerRight={<ScopeSwitcher />} banner={<OfflineBanner />}>
-      <ScopeGate />
+    <TabScreen
+      title={t('title')}
+      headerRight={<ScopeSwitcher />}
+      controls={
+        <SegmentedControl
+          options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      }
+    >
+      <ScopeGate>{renderView()}</ScopeGate>
+      {blockSheets}
     </TabScreen>
   );
 }

@@ -7,6 +7,7 @@ import { formatDate } from '../../utils/dateFormats';
 import { getDayOfMonth } from '../../utils/dates';
 import { AppText } from '../AppText';
 import { HatchPattern } from '../artwork/HatchPattern';
+import { Icon } from '../Icon';
 
 const APPEARANCES = {
   free: { classes: '', tone: 'text' },
@@ -26,9 +27,11 @@ export const DayCell = memo(function DayCell({
   appearance = 'free',
   caption,
   isToday = false,
+  isPartlyBlocked = false,
   disabled = false,
   description = caption,
   onPress,
+  ...pressableProps
 }) {
   const { t } = useTranslation();
   const isNarrowScreen = useIsNarrowScreen();
@@ -43,10 +46,16 @@ export const DayCell = memo(function DayCell({
       disabled={disabled}
       onPress={() => onPress(date)}
       className={`flex-1 active:opacity-60 ${isNarrowScreen ? 'p-px' : 'p-0.5'}`}
+      {...pressableProps}
     >
       <View className={`flex-1 items-center justify-center overflow-hidden rounded-control ${classes}`}>
         {appearance === 'blocked' ? <HatchPattern /> : null}
         {isToday ? <View className="absolute inset-0 rounded-control border-2 border-brand" /> : null}
+        {isPartlyBlocked ? (
+          <View className="absolute right-[3px] top-[3px]">
+            <Icon name="ban" size={9} tone={tone} />
+          </View>
+        ) : null}
         <AppText weight="semibold" tone={disabled ? 'disabledText' : tone} maxFontSizeMultiplier={1.3}>
           {getDayOfMonth(date)}
         </AppText>

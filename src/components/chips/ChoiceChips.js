@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { toggleItem } from '../../utils/arrays';
 import { FieldFrame } from '../forms/FieldFrame';
 import { Chip } from './Chip';
 
@@ -8,9 +9,7 @@ export function ChoiceChips({ label, options, value, onChange, multiple = false,
   const selectedValues = multiple ? value : [value];
 
   function selectOption(optionValue) {
-    if (!multiple) onChange(optionValue);
-    else if (value.includes(optionValue)) onChange(value.filter((item) => item !== optionValue));
-    else onChange([...value, optionValue]);
+    onChange(multiple ? toggleItem(value, optionValue) : optionValue);
   }
 
   return (

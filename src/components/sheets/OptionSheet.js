@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { toggleItem } from '../../utils/arrays';
 import { joinDetails, matchesSearch } from '../../utils/text';
 import { AppText } from '../AppText';
 import { SearchField } from '../forms/SearchField';
@@ -10,7 +11,7 @@ import { SheetRow } from './SheetRow';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 12;
 
-function OptionList({ options, value, onSelect, searchable, emptyMessage }) {
+function OptionList({ options, value, multiple, onSelect, searchable, emptyMessage }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matchingOptions = query
@@ -26,7 +27,8 @@ function OptionList({ options, value, onSelect, searchable, emptyMessage }) {
         iconTone={option.iconTone}
         tone={option.tone}
         disabled={option.disabled}
-        selected={option.value === value}
+        choiceRole={multiple ? 'checkbox' : 'radio'}
+        selected={multiple ? value.includes(option.value) : option.value === value}
         onPress={() => onSelect(option.value)}
       />
     );
@@ -36,7 +38,7 @@ function OptionList({ options, value, onSelect, searchable, emptyMessage }) {
     <>
       {searchable ? <SearchField value={query} onChangeText={setQuery} className="mx-4 mb-2" /> : null}
       <FlatList
-        role="radiogroup"
+        role={multiple ? 'group' : 'radiogroup'}
         data={matchingOptions}
         keyExtractor={(option) => String(option.value)}
         renderItem={renderOption}
@@ -52,9 +54,11 @@ function OptionList({ options, value, onSelect, searchable, emptyMessage }) {
   );
 }
 
+/** With `multiple`, `value` is an array, `onSelect` receives the changed array, and the sheet stays open. */
 export function OptionSheet({
   options,
   value,
+  multiple = false,
   onSelect,
   onClose,
   searchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH,
@@ -62,8 +66,8 @@ export function OptionSheet({
   ...sheetProps
 }) {
   function selectOption(optionValue) {
-    onClose();
-    onSelect(optionValue);
+    if (!multiple) onClose();
+    onSelect(multiple ? toggleItem(value, optionValue) : optionValue);
   }
 
   // A searchable sheet has a fixed height, so that it does not move while the results change.
@@ -72,6 +76,7 @@ export function OptionSheet({
       <OptionList
         options={options}
         value={value}
+        multiple={multiple}
         onSelect={selectOption}
         searchable={searchable}
         emptyMessage={emptyMessage}

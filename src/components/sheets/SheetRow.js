@@ -10,6 +10,7 @@ export function SheetRow({
   iconTone,
   tone = 'text',
   selected,
+  choiceRole = 'radio',
   disabled = false,
   onPress,
 }) {
@@ -17,7 +18,7 @@ export function SheetRow({
   const labelTone = disabled ? 'mutedText' : tone;
   return (
     <Pressable
-      role={isChoice ? 'radio' : 'button'}
+      role={isChoice ? choiceRole : 'button'}
       aria-checked={selected}
       disabled={disabled}
       onPress={onPress}

@@ -1,0 +1,68 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+
+import { AppText, HatchPattern, Icon } from '../../components';
+import { colors } from '../../styles/colors';
+import { getToneColors } from '../../styles/tones';
+import { DAY_WIDTH } from './timelineLayout';
+
+const styles = StyleSheet.create({
+  outline: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.pageBackground,
+  },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingLeft: 6 },
+  // One night has no room for the icon beside the text.
+  stackedLabel: { alignItems: 'flex-start', paddingLeft: 4, paddingTop: 2 },
+});
+
+/** Follows the left edge of the viewport while the bar's start is off screen. */
+function BarLabel({ left, width, scrollX, label, icon, tone }) {
+  // A derived value changes only for the bars that cross the edge, so no other label is updated.
+  const offset = useDerivedValue(() => clamp(scrollX.get() - left, 0, width));
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const isStacked = width === DAY_WIDTH;
+
+  return (
+    <View className="mr-0.5 overflow-hidden">
+      <Animated.View style={[isStacked ? styles.stackedLabel : styles.label, offsetStyle]}>
+        <Icon name={icon} size={isStacked ? 10 : 12} tone={tone} />
+        <AppText
+          variant={isStacked ? 'micro' : 'caption'}
+          weight="semibold"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={isStacked ? 1 : 1.3}
+          className="max-w-full shrink"
+        >
+          {label}
+        </AppText>
+      </Animated.View>
+    </View>
+  );
+}
+
+/** Consecutive nights that are not free. */
+export function TimelineBar({ isHatched = false, isOutlined = false, description, onPress, ...labelProps }) {
+  const { left, width, tone } = labelProps;
+  return (
+    <Pressable
+      role="button"
+      aria-label={description}
+      disabled={!onPress}
+      onPress={onPress}
+      style={{ left, width }}
+      className="absolute inset-y-0 px-px py-2 active:opacity-60"
+    >
+      <View
+        className="flex-1 justify-center overflow-hidden rounded-control"
+        style={isOutlined ? styles.outline : { backgroundColor: getToneColors(tone).background }}
+      >
+        {isHatched ? <HatchPattern /> : null}
+        <BarLabel {...labelProps} />
+      </View>
+    </Pressable>
+  );
+}
