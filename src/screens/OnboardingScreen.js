@@ -37,9 +37,8 @@ export function OnboardingScreen() {
         </View>
       </View>
       <OrganisationFields form={editor.form} />
-      <EditorSection title={t('invited.title')} description={t('invited.message', { email })}>
-        <DeleteAccountLink className="-mt-2 self-start" />
-      </EditorSection>
+      <EditorSection title={t('invited.title')} description={t('invited.message', { email })} />
+      <DeleteAccountLink className="-mb-4 mt-auto self-center" />
     </EditorScreen>
   );
 }

@@ -9,7 +9,13 @@ import { useIsOffline } from '../connectivity/connectivityHooks';
  * A button that writes at once, or after the dialog `confirmation`, and explains a refusal above itself.
  * `onAction` rejects with an `ApiError`. Offline it is disabled, and its screen states the reason.
  */
-export function ActionButton({ confirmation, onAction, variant = 'secondary', ...buttonProps }) {
+export function ActionButton({
+  confirmation,
+  onAction,
+  variant = 'secondary',
+  className = '',
+  ...buttonProps
+}) {
   const { confirm, confirmDialog } = useConfirm();
   const { runAction, isRunning, error } = useAsyncAction();
   const isOffline = useIsOffline();
@@ -19,7 +25,7 @@ export function ActionButton({ confirmation, onAction, variant = 'secondary', ..
   }
 
   return (
-    <View className="gap-2">
+    <View className={`gap-2 ${className}`}>
       <ConflictNotice error={error} />
       <Button
         variant={variant}

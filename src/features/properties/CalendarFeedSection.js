@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useServices } from '../../app/ServicesContext';
-import { AppText, Button, displayToast, Notice } from '../../components';
+import { AppText, Button, ButtonRow, displayToast, Notice } from '../../components';
 import { ActionButton } from '../editor/ActionButton';
 import { EditorSection } from '../editor/EditorSection';
 import { useCreateCalendarFeedMutation, useRevokeCalendarFeedMutation } from './propertiesApi';
@@ -66,19 +66,25 @@ export function CalendarFeedSection({ unit }) {
       ) : (
         <Notice tone="confirmed" icon="link-outline" message={t('feed.active')} />
       )}
-      <ActionButton
-        label={t('feed.replace.action')}
-        icon="refresh-outline"
-        confirmation={getConfirmation('replace')}
-        onAction={handleCreate}
-      />
-      <ActionButton
-        label={t('feed.revoke.action')}
-        icon="unlink-outline"
-        variant="dangerOutline"
-        confirmation={getConfirmation('revoke')}
-        onAction={handleRevoke}
-      />
+      <ButtonRow>
+        <ActionButton
+          label={t('feed.replace.action')}
+          icon="refresh-outline"
+          confirmation={getConfirmation('replace')}
+          onAction={handleCreate}
+          compact
+          className="grow"
+        />
+        <ActionButton
+          label={t('feed.revoke.action')}
+          icon="unlink-outline"
+          variant="dangerOutline"
+          confirmation={getConfirmation('revoke')}
+          onAction={handleRevoke}
+          compact
+          className="grow"
+        />
+      </ButtonRow>
     </EditorSection>
   );
 }
