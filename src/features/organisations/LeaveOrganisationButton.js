@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '../editor/ActionButton';
+import { WriteButton } from '../editor/WriteButton';
 import { useOrganisation } from '../session/sessionHooks';
 import { useLeaveOrganisationMutation } from './organisationsApi';
 
@@ -9,7 +9,7 @@ export function LeaveOrganisationButton() {
   const { id, name } = useOrganisation();
   const [leaveOrganisation] = useLeaveOrganisationMutation();
   return (
-    <ActionButton
+    <WriteButton
       label={t('leave.action')}
       icon="exit-outline"
       variant="dangerOutline"

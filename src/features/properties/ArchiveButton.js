@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
 import { displayToast } from '../../components';
-import { ActionButton } from '../editor/ActionButton';
-import { useUpdatePropertyMutation } from './propertiesApi';
+import { WriteButton } from '../editor/WriteButton';
+import { useEditPropertyMutation } from './propertiesApi';
 
 /** Archives an active property, and restores an archived one. */
 export function ArchiveButton({ property: { id, name, active } }) {
   const { t } = useTranslation('properties');
-  const [updateProperty] = useUpdatePropertyMutation();
+  const [editProperty] = useEditPropertyMutation();
 
   async function toggleActive() {
-    await updateProperty({ id, active: !active }).unwrap();
+    await editProperty({ id, active: !active }).unwrap();
     displayToast({ message: t(active ? 'archive.done' : 'restore.done', { name }) });
   }
 
   if (!active)
-    return <ActionButton label={t('restore.action')} icon="refresh-outline" onAction={toggleActive} />;
+    return <WriteButton label={t('restore.action')} icon="refresh-outline" onAction={toggleActive} />;
   return (
-    <ActionButton
+    <WriteButton
       label={t('archive.action')}
       icon="archive-outline"
       confirmation={{

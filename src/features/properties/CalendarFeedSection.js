@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { useServices } from '../../app/ServicesContext';
 import { AppText, Button, ButtonRow, displayToast, Notice } from '../../components';
-import { ActionButton } from '../editor/ActionButton';
 import { EditorSection } from '../editor/EditorSection';
+import { WriteButton } from '../editor/WriteButton';
 import { useCreateCalendarFeedMutation, useRevokeCalendarFeedMutation } from './propertiesApi';
 
 function NewFeedUrl({ url }) {
@@ -55,7 +55,7 @@ export function CalendarFeedSection({ unit }) {
   if (!url && !unit.has_calendar_feed) {
     return (
       <EditorSection title={t('feed.title')} description={t('feed.description')}>
-        <ActionButton label={t('feed.create')} icon="link-outline" onAction={handleCreate} />
+        <WriteButton label={t('feed.create')} icon="link-outline" onAction={handleCreate} />
       </EditorSection>
     );
   }
@@ -67,7 +67,7 @@ export function CalendarFeedSection({ unit }) {
         <Notice tone="confirmed" icon="link-outline" message={t('feed.active')} />
       )}
       <ButtonRow>
-        <ActionButton
+        <WriteButton
           label={t('feed.replace.action')}
           icon="refresh-outline"
           confirmation={getConfirmation('replace')}
@@ -75,7 +75,7 @@ export function CalendarFeedSection({ unit }) {
           compact
           className="grow"
         />
-        <ActionButton
+        <WriteButton
           label={t('feed.revoke.action')}
           icon="unlink-outline"
           variant="dangerOutline"

@@ -7,7 +7,7 @@ import { displayToast } from '../../components';
 import { EditorScreen } from '../editor/EditorScreen';
 import { EditorSection } from '../editor/EditorSection';
 import { useEditor } from '../editor/useEditor';
-import { useCreatePropertyMutation } from './propertiesApi';
+import { useAddPropertyMutation } from './propertiesApi';
 import { PropertyFields } from './PropertyFields';
 import { createUnitPlan, listPlannedUnits } from './unitPlan';
 import { UnitPlanFields } from './UnitPlanFields';
@@ -17,7 +17,7 @@ const LAYOUTS = ['whole', 'numbered', 'named'];
 export function NewPropertyForm() {
   const { t } = useTranslation('properties');
   const navigation = useNavigation();
-  const [createProperty] = useCreatePropertyMutation();
+  const [addProperty] = useAddPropertyMutation();
   const [defaultValues] = useState(() => ({
     id: randomUUID(),
     name: '',
@@ -27,7 +27,7 @@ export function NewPropertyForm() {
   const editor = useEditor({
     defaultValues,
     onSave: ({ id, name, locality, ...plan }) =>
-      createProperty({ id, name, locality, units: listPlannedUnits(plan, t('wholeUnitName')) }).unwrap(),
+      addProperty({ id, name, locality, units: listPlannedUnits(plan, t('wholeUnitName')) }).unwrap(),
     onSaved({ name }) {
       navigation.goBack();
       displayToast({ message: t('property.added', { name }) });

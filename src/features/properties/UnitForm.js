@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { displayToast, FormSwitchField } from '../../components';
-import { ActionButton } from '../editor/ActionButton';
 import { EditorScreen } from '../editor/EditorScreen';
-import { EditorSection } from '../editor/EditorSection';
 import { NameField } from '../editor/NameField';
 import { useEditor } from '../editor/useEditor';
 import { CalendarFeedSection } from './CalendarFeedSection';
+import { DeletionSection } from './DeletionSection';
 import { GuestCountField } from './GuestCountField';
 import { useDeleteUnitMutation, useUpdateUnitMutation } from './propertiesApi';
 import { ServiceDateField } from './ServiceDateField';
@@ -32,7 +31,6 @@ export function UnitForm({ unit }) {
     await deleteUnit(id).unwrap();
     editor.allowLeaving();
     navigation.goBack();
-    displayToast({ message: t('deleted', { name }) });
   }
 
   return (
@@ -47,21 +45,7 @@ export function UnitForm({ unit }) {
         description={t('unit.activeHint')}
       />
       <CalendarFeedSection unit={unit} />
-      <EditorSection description={unit.has_bookings && t('unit.delete.hasBookings')}>
-        {unit.has_bookings ? null : (
-          <ActionButton
-            label={t('unit.delete.action')}
-            icon="trash-outline"
-            variant="dangerOutline"
-            confirmation={{
-              title: t('deleteTitle', { name }),
-              message: t('unit.delete.message'),
-              confirmLabel: t('common:actions.delete'),
-            }}
-            onAction={handleDelete}
-          />
-        )}
-      </EditorSection>
+      <DeletionSection recordType="unit" record={unit} onDelete={handleDelete} />
     </EditorScreen>
   );
 }

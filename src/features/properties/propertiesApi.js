@@ -2,8 +2,8 @@ import { baseApi, PROPERTY_TAGS } from '../../api/baseApi';
 
 // Properties and their units are read with `usePropertiesQuery`.
 export const {
-  useCreatePropertyMutation,
-  useUpdatePropertyMutation,
+  useAddPropertyMutation,
+  useEditPropertyMutation,
   useDeletePropertyMutation,
   useCreateUnitsMutation,
   useUpdateUnitMutation,
@@ -12,12 +12,12 @@ export const {
   useRevokeCalendarFeedMutation,
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    createProperty: build.mutation({
+    addProperty: build.mutation({
       /** @param {import('../../api/baseApi').Schemas['PropertyCreate']} data */
       query: (data) => ({ url: '/properties', method: 'POST', data }),
       invalidatesTags: PROPERTY_TAGS,
     }),
-    updateProperty: build.mutation({
+    editProperty: build.mutation({
       query: ({ id, ...data }) => ({ url: `/properties/${id}`, method: 'PATCH', data }),
       invalidatesTags: PROPERTY_TAGS,
     }),

@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, displayToast, ListRow, Notice, StatusPill } from '../../components';
-import { ActionButton } from '../editor/ActionButton';
 import { EditorScreen } from '../editor/EditorScreen';
 import { EditorSection } from '../editor/EditorSection';
 import { useEditor } from '../editor/useEditor';
+import { WriteButton } from '../editor/WriteButton';
 import { useMembership } from '../session/sessionHooks';
 import { AccessFields } from './AccessFields';
 import { useResendInvitationMutation, useRevokeMemberMutation, useUpdateMemberMutation } from './teamApi';
@@ -32,9 +32,9 @@ function MemberActions({ member: { id, name, email, status }, onRevoked }) {
   return (
     <EditorSection description={status === 'invited' && t('invitation.pending')}>
       {status === 'invited' ? (
-        <ActionButton label={t('invitation.resend')} icon="mail-outline" onAction={handleResend} />
+        <WriteButton label={t('invitation.resend')} icon="mail-outline" onAction={handleResend} />
       ) : null}
-      <ActionButton
+      <WriteButton
         label={t(`revoke.${status}.action`)}
         icon="person-remove-outline"
         variant="dangerOutline"

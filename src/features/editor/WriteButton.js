@@ -9,7 +9,7 @@ import { useIsOffline } from '../connectivity/connectivityHooks';
  * A button that writes at once, or after the dialog `confirmation`, and explains a refusal above itself.
  * `onAction` rejects with an `ApiError`. Offline it is disabled, and its screen states the reason.
  */
-export function ActionButton({
+export function WriteButton({
   confirmation,
   onAction,
   variant = 'secondary',

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { respondWithError } from '../../../test/fakeApi';
-import { pressButton } from '../../../test/renderApp';
-import { renderScreen } from '../../../test/renderScreen';
-import { OrganisationCreateScreen } from '../../screens/OrganisationCreateScreen';
+import { respondWithError } from '../../test/fakeApi';
+import { pressButton } from '../../test/renderApp';
+import { renderScreen } from '../../test/renderScreen';
+import { OrganisationCreateScreen } from './OrganisationCreateScreen';
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-IN', regionCode: 'IN', currencyCode: 'INR' }],
