@@ -11,5 +11,7 @@ test('the switch returns to off when the change fails', async () => {
   await fireEvent(screen.getByLabelText('Monthly statement'), 'valueChange', true);
   await flushRequests();
   expect(screen.getByText(/Something went wrong on our side/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Monthly statement')).not.toBeChecked();
+  // The native switch names its state `value` on iOS and `on` on Android.
+  const { value, on } = screen.getByLabelText('Monthly statement').props;
+  expect(value ?? on).toBe(false);
 });
