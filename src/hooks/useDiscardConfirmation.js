@@ -14,15 +14,18 @@ export function getDiscardDialogProps(t) {
   };
 }
 
-/** Asks before an edited form is left. Call `allowLeaving` before navigating away after a save. */
-export function useDiscardConfirmation(isDirty) {
+/**
+ * Asks before an edited form is left. Call `allowLeaving` before navigating away after a save.
+ * `dialogTexts` replaces the dialog's wording.
+ */
+export function useDiscardConfirmation(isDirty, dialogTexts) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm, confirmDialog } = useConfirm();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirm(getDiscardDialogProps(t))))
+    if (isLeavingAllowed.current || (await confirm({ ...getDiscardDialogProps(t), ...dialogTexts })))
       navigation.dispatch(data.action);
   });
 

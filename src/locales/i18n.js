@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { formatNumber } from '../utils/numbers';
 import { en } from './en';
 
 export const i18n = createInstance();
@@ -16,3 +17,6 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would show as entities.
   interpolation: { escapeValue: false },
 });
+
+// `{{count, grouped}}` uses the device's thousands separator.
+i18n.services.formatter.add('grouped', (value) => formatNumber(value));

@@ -1,5 +1,40 @@
-import { StackScreen } from '../components';
+import { useTranslation } from 'react-i18next';
 
-export function ImportScreen({ navigation, route }) {
-  return <StackScreen title={route.name} onBack={navigation.goBack} />;
+import { FileStep } from '../features/imports/FileStep';
+import { ChoiceStep } from '../features/imports/questions/ChoiceStep';
+import { ColumnsStep } from '../features/imports/questions/ColumnsStep';
+import { StatusesStep } from '../features/imports/questions/StatusesStep';
+import { ResultStep } from '../features/imports/review/ResultStep';
+import { ReviewStep } from '../features/imports/review/ReviewStep';
+import { UnitsStep } from '../features/imports/units/UnitsStep';
+import { useImportFlow } from '../features/imports/useImportFlow';
+import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
+
+const STEP_COMPONENTS = {
+  file: FileStep,
+  columns: ColumnsStep,
+  statuses: StatusesStep,
+  units: UnitsStep,
+  review: ReviewStep,
+  result: ResultStep,
+};
+
+export function ImportScreen() {
+  const { t } = useTranslation('imports');
+  const flow = useImportFlow();
+  const { discardDialog } = useDiscardConfirmation(Boolean(flow.report && !flow.result), {
+    title: t('leave.title'),
+    message: t(flow.isImportStarted ? 'leave.startedMessage' : 'leave.message'),
+    confirmLabel: t('leave.confirm'),
+    cancelLabel: t('leave.cancel'),
+  });
+  const Step = STEP_COMPONENTS[flow.step] ?? ChoiceStep;
+
+  // The key resets a step's unsent answers for each new report.
+  return (
+    <>
+      <Step key={`${flow.step}/${flow.reportCount}`} flow={flow} />
+      {discardDialog}
+    </>
+  );
 }

@@ -14,7 +14,7 @@ function formatRegion(region) {
   return `${region} +${getCountryCallingCode(region)}`;
 }
 
-function listRegionOptions(t) {
+export function listRegionOptions(t) {
   return getCountries()
     .map((region) => ({ value: region, label: t(`countries:${region}`), description: formatRegion(region) }))
     .sort((first, second) => first.label.localeCompare(second.label));
