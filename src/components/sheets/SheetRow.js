@@ -10,11 +10,11 @@ export function SheetRow({
   iconTone,
   tone = 'text',
   selected,
-  role = selected === undefined ? 'button' : 'radio',
   choiceRole = 'radio',
   disabled = false,
   onPress,
 }) {
+  const isChoice = selected !== undefined;
   const labelTone = disabled ? 'mutedText' : tone;
   return (
     <Pressable

@@ -80,7 +80,7 @@ function ListingChoices({ listing, units, choice, onChange }) {
       }
       renderItem={({ item: unit }) => (
         <SheetRow
-          role="checkbox"
+          choiceRole="checkbox"
           icon="bed-outline"
           label={unit.name}
           description={joinDetails([unit.propertyName, t('units.capacity', { count: unit.max_guests })])}
