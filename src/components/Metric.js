@@ -6,12 +6,18 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 
 const DELTA_ICONS = { up: 'caret-up', down: 'caret-down', flat: 'remove' };
-const VALUE_VARIANTS = {
-  large: ['amount', 'bandTitle', 'heading', 'cardTitle', 'body'],
-  regular: ['screenTitle', 'cardTitle', 'body', 'caption', 'micro'],
+const LARGE_VARIANTS = ['amount', 'bandTitle', 'heading', 'cardTitle', 'body'];
+// A value longer than each length of its screen width takes the next smaller variant. A regular metric has
+// half of a card's width, a large one about two thirds, and a full one all of it.
+const SIZES = {
+  regular: {
+    variants: ['screenTitle', 'cardTitle', 'body', 'caption', 'micro'],
+    wideLengths: [11, 14, 17, 20],
+    narrowLengths: [9, 11, 13, 15],
+  },
+  large: { variants: LARGE_VARIANTS, wideLengths: [12, 15, 20, 23], narrowLengths: [10, 13, 17, 20] },
+  full: { variants: LARGE_VARIANTS, wideLengths: [18, 23], narrowLengths: [14, 19, 23] },
 };
-// A value longer than each of these lengths takes the next smaller variant.
-const VALUE_LENGTH_THRESHOLDS = { regular: [11, 14, 17, 20], narrow: [8, 11, 13, 15] };
 
 export function MetricDelta({ text, accessibilityLabel, direction, isFavorable = direction === 'up' }) {
   const changeTone = isFavorable ? 'positive' : 'danger';
@@ -33,24 +39,19 @@ export function MetricDelta({ text, accessibilityLabel, direction, isFavorable =
 }
 
 function MetricContent({ label, value, caption, icon, trailingIcon, delta, size = 'regular' }) {
-  const thresholds = VALUE_LENGTH_THRESHOLDS[useIsNarrowScreen() ? 'narrow' : 'regular'];
+  const { variants, wideLengths, narrowLengths } = SIZES[size];
+  const thresholds = useIsNarrowScreen() ? narrowLengths : wideLengths;
   const variantIndex = thresholds.filter((length) => String(value).length > length).length;
   return (
     <View className="gap-0.5">
       <View className="flex-row items-center gap-1.5">
         {icon ? <Icon name={icon} size={16} tone="brand" /> : null}
-        <AppText variant="secondary" tone="mutedText" className="shrink">
+        <AppText variant="secondary" tone="mutedText" numberOfLines={2} className="shrink">
           {label}
         </AppText>
         {trailingIcon ? <Icon name={trailingIcon} size={14} tone="mutedText" /> : null}
       </View>
-      <AppText
-        variant={VALUE_VARIANTS[size][variantIndex]}
-        weight="bold"
-        tabular
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <AppText variant={variants[variantIndex]} weight="bold" tabular numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </AppText>
       {caption ? (

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AppText,
   Button,
   FieldFrame,
   FormScreen,
-  Notice,
   SegmentedControl,
   SelectField,
   YearNavigator,
@@ -81,7 +81,9 @@ export function ExportScreen({ navigation }) {
             />
           </FieldFrame>
         )}
-        <Notice tone="neutral" icon="document-text-outline" message={t(`kinds.${kind}.contents`)} />
+        <AppText variant="secondary" tone="mutedText">
+          {t(`kinds.${kind}.contents`)}
+        </AppText>
       </ScopeGate>
     </FormScreen>
   );

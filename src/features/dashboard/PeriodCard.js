@@ -14,7 +14,8 @@ import { useMoneyFormatter } from '../session/sessionHooks';
 import { PeriodFiguresSkeleton } from './DashboardSkeleton';
 import { OccupancyTrend } from './OccupancyTrend';
 
-const METRICS = ['gbv', 'nights_sold'];
+// The first label is the longer one, and needs the extra width on a narrow screen.
+const METRIC_CLASSES = { gbv: 'flex-[8]', nights_sold: 'flex-[7]' };
 
 function PeriodTotals({ stats: { period, period_to_date: periodToDate, change, today } }) {
   const { t } = useTranslation('dashboard');
@@ -22,18 +23,19 @@ function PeriodTotals({ stats: { period, period_to_date: periodToDate, change, t
   const { explainMetric, explanationSheet } = useMetricExplanation();
   // The totals include nights booked ahead, but the changes cover only the elapsed dates.
   const coverage = periodToDate.end_date < period.end_date ? 'elapsedDates' : 'wholePeriod';
+  const noBaseDelta = { direction: 'flat', text: t('noneLastYear') };
 
   return (
     <View className="gap-1">
-      <View className="flex-row gap-3">
-        {METRICS.map((metric) => (
+      <View className="flex-row gap-2">
+        {Object.entries(METRIC_CLASSES).map(([metric, className]) => (
           <Metric
             key={metric}
             label={t(`performance:metrics.${metric}.label`)}
             value={formatMetric(period, metric, formatAmount)}
-            delta={change && describeChange(change[metric], { context: coverage })}
+            delta={change && (describeChange(change[metric], { context: coverage }) ?? noBaseDelta)}
             onPress={() => explainMetric(metric)}
-            className="flex-1"
+            className={className}
           />
         ))}
       </View>

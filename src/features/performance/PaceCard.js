@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { BreakdownRow } from '../../components';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { joinDetails } from '../../utils/text';
 import { useMoneyFormatter } from '../session/sessionHooks';
 import { describeChange } from './changeDescriptions';
@@ -10,10 +11,11 @@ import { ReportCard } from './ReportCard';
 export function PaceCard({ report: { pace }, onExplain }) {
   const { t } = useTranslation('performance');
   const formatAmount = useMoneyFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
   const hasPreviousYear = pace.some((entry) => entry.previous_year);
 
-  function describeSales(sales) {
-    return joinDetails([formatAmount(sales.room_revenue), formatNightCount(sales.nights_sold)]);
+  function listSales(sales) {
+    return [formatAmount(sales.room_revenue), formatNightCount(sales.nights_sold)];
   }
 
   return (
@@ -22,9 +24,10 @@ export function PaceCard({ report: { pace }, onExplain }) {
         <BreakdownRow
           key={entry.day_count}
           title={t('pace.window', { count: entry.day_count })}
-          value={describeSales(entry)}
+          value={isNarrowScreen ? listSales(entry).join('\n') : joinDetails(listSales(entry))}
           caption={
-            entry.previous_year && t('comparison.previous', { value: describeSales(entry.previous_year) })
+            entry.previous_year &&
+            t('comparison.previous', { value: joinDetails(listSales(entry.previous_year)) })
           }
           delta={entry.change && describeChange(entry.change.room_revenue)}
           onPress={() => onExplain('pace')}

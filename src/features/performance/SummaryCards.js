@@ -18,14 +18,14 @@ export function TotalsCard({ report: { total, today }, onExplain }) {
 
   return (
     <ReportCard title={formatNightRange(total, today)} subtitle={scopeName}>
-      <View className="-mr-2 flex-row flex-wrap">
+      <View className="-mr-3 flex-row flex-wrap">
         {METRICS.map((metric) => (
           <Metric
             key={metric}
             label={t(`metrics.${metric}.label`)}
             value={formatMetric(total, metric, formatAmount)}
             onPress={() => onExplain(metric)}
-            className="w-1/2 py-1.5 pr-2"
+            className="w-1/2 py-1.5 pr-1"
           />
         ))}
       </View>

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow, SectionHeader } from '../../components';
+import { BreakdownRow, ListRow, SectionHeader } from '../../components';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { ROUTES } from '../../navigation/routes';
 import { formatDate } from '../../utils/dateFormats';
 import { useMoneyFormatter } from '../session/sessionHooks';
@@ -12,13 +13,21 @@ import { groupDays } from './revenueSeries';
 function DayRow({ day, selected }) {
   const navigation = useNavigation();
   const formatAmount = useMoneyFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
+  const rowProps = {
+    title: formatDate(day.date),
+    value: formatAmount(day.room_revenue),
+    onPress: () => navigation.navigate(ROUTES.revenueDay, { date: day.date }),
+  };
+
+  if (!isNarrowScreen) return <ListRow {...rowProps} subtitle={describeDaySales(day)} selected={selected} />;
+  // This layout runs the caption under the amount, which can be most of a narrow screen's width.
   return (
-    <ListRow
-      title={formatDate(day.date)}
-      subtitle={describeDaySales(day)}
-      value={formatAmount(day.room_revenue)}
-      selected={selected}
-      onPress={() => navigation.navigate(ROUTES.revenueDay, { date: day.date })}
+    <BreakdownRow
+      {...rowProps}
+      showChevron
+      caption={describeDaySales(day)}
+      className={`rounded-row border py-2.5 pl-3 pr-2 ${selected ? 'border-brand bg-brandTint' : 'border-border bg-surface'}`}
     />
   );
 }

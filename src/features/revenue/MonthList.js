@@ -19,14 +19,14 @@ export function MonthList({ report: { months, total }, year, onOpenMonth }) {
           value={formatAmount(entry.room_revenue)}
           caption={describeRates(entry, formatAmount)}
           onPress={() => onOpenMonth(entry.month)}
-          className="min-h-16 border-b border-border pl-4 pr-3"
+          className="py-2.5 border-b border-border pl-4 pr-3"
         />
       ))}
       <BreakdownRow
         title={t('yearTotal', { year })}
         value={formatAmount(total.room_revenue)}
         caption={describeRates(total, formatAmount)}
-        className="min-h-16 bg-pageBackground pl-4 pr-[38px]"
+        className="py-2.5 bg-pageBackground pl-4 pr-[38px]"
       />
     </Card>
   );

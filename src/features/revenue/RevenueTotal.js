@@ -11,7 +11,7 @@ export function RevenueTotal({ amount, caption }) {
   const formatAmount = useMoneyFormatter();
   return (
     <Metric
-      size="large"
+      size="full"
       label={joinDetails([t('metrics.room_revenue.label'), scopeName])}
       value={formatAmount(amount)}
       caption={caption}
