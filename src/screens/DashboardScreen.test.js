@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMembership, buildProperty } from '../../test/factories';
-import { neverRespond } from '../../test/fakeApi';
-import { renderScreen } from '../../test/renderScreen';
+import { neverRespond, respondWithError } from '../../test/fakeApi';
+import { flushRequests, renderScreen } from '../../test/renderScreen';
 import { DashboardScreen } from './DashboardScreen';
 
 const METRICS = {
@@ -15,10 +15,10 @@ const METRICS = {
 };
 const UNANSWERED_ROUTES = { 'GET /stats': neverRespond, 'GET /bookings/frontdesk': neverRespond };
 
-function renderJanuary({ today, elapsedEndDate }) {
+function buildJanuaryStats({ today = '2027-01-10', elapsedEndDate = '2027-01-11' } = {}) {
   const period = { ...METRICS, gbv: '900.00', start_date: '2027-01-01', end_date: '2027-02-01' };
   const periodToDate = { ...period, end_date: elapsedEndDate };
-  const stats = {
+  return {
     today,
     tonight: METRICS,
     month_to_date: periodToDate,
@@ -28,7 +28,10 @@ function renderJanuary({ today, elapsedEndDate }) {
     trend_interval: 'day',
     trend: [{ ...METRICS, date: today, end_date: elapsedEndDate }],
   };
-  return renderScreen(DashboardScreen, { routes: { ...UNANSWERED_ROUTES, 'GET /stats': stats } });
+}
+
+function renderDashboard(statsResponse) {
+  return renderScreen(DashboardScreen, { routes: { ...UNANSWERED_ROUTES, 'GET /stats': statsResponse } });
 }
 
 test('no request waits for another, and none is sent twice', async () => {
@@ -45,12 +48,20 @@ test('staff in all properties request no analytics', async () => {
 });
 
 test('during a period a change names the elapsed dates that it covers', async () => {
-  await renderJanuary({ today: '2027-01-10', elapsedEndDate: '2027-01-11' });
+  await renderDashboard(buildJanuaryStats());
   expect(screen.getByText('12% so far')).toBeOnTheScreen();
   expect(screen.getByText('So far: 1–10 Jan against last year')).toBeOnTheScreen();
 });
 
 test("on a period's last day a change covers all of it", async () => {
-  await renderJanuary({ today: '2027-01-31', elapsedEndDate: '2027-02-01' });
+  await renderDashboard(buildJanuaryStats({ today: '2027-01-31', elapsedEndDate: '2027-02-01' }));
   expect(screen.getByText('12% on last year')).toBeOnTheScreen();
+});
+
+test('Retry loads the figures after a server error', async () => {
+  const { api } = await renderDashboard(respondWithError(500, { code: 'unknown' }));
+  api.routes['GET /stats'] = buildJanuaryStats();
+  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await flushRequests();
+  expect(screen.getByText('1 of 2 units sold')).toBeOnTheScreen();
 });
