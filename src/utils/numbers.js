@@ -31,12 +31,6 @@ export function formatPercent(ratio, maxDecimalCount = 0) {
   return `${formatNumber((ratio * 100).toPrecision(12), maxDecimalCount)}%`;
 }
 
-/** Returns the change as a ratio of `previous`, or null when there is nothing to compare with. */
-export function getRelativeChange(current, previous) {
-  if (current === null || current === undefined || !Number(previous)) return null;
-  return (Number(current) - Number(previous)) / Number(previous);
-}
-
 export function clampNumber(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 
@@ -9,6 +8,7 @@ import { ROUTES } from '../../navigation/routes';
 import { NextPageStatus } from '../bookingFeed/FeedList';
 import { useFeedPaging } from '../bookingFeed/useFeedPaging';
 import { BookingListItem } from '../bookings/BookingListItem';
+import { useOpenBooking } from '../bookings/useOpenBooking';
 
 const CONTENT_STYLE = { flexGrow: 1, paddingBottom: LIST_CONTENT_STYLE.paddingBottom };
 
@@ -18,10 +18,7 @@ export function NightBookingList({ date, query, onRefresh }) {
   const navigation = useNavigation();
   const pagingProps = useFeedPaging(query);
   const refreshProps = usePullToRefresh(onRefresh);
-  const openBooking = useCallback(
-    ({ id }) => navigation.navigate(ROUTES.bookingOverview, { bookingId: id }),
-    [navigation],
-  );
+  const openBooking = useOpenBooking();
 
   if (pagingProps.sections.length === 0) {
     return (
