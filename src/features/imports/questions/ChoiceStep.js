@@ -28,6 +28,7 @@ export function ChoiceStep({ flow }) {
   const question = flow.questions.find((candidate) => candidate.code === code);
   const options = listAnswerOptions(code, flow, useOrganisation());
   const [value, setValue] = useState(code === 'sheet_name' ? flow.report.sheet_name : flow.options[code]);
+  const hasAmountColumn = ['room_revenue', 'nightly_rate'].some((field) => flow.report.column_mapping[field]);
   const textValues = { count: question?.row_count, rowNumber: question?.row_number };
 
   return (
@@ -53,9 +54,10 @@ export function ChoiceStep({ flow }) {
         ) : (
           <ChoiceList options={options} value={value} onChange={setValue} />
         )}
-        {code === 'allow_missing_amount' && !flow.isUploading ? (
+        {code === 'allow_missing_amount' && !hasAmountColumn ? (
           <TextLink
             label={t('questions.allow_missing_amount.chooseColumn')}
+            disabled={flow.isUploading}
             onPress={() => flow.openStep('columns')}
           />
         ) : null}

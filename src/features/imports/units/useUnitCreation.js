@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { useCreatePropertyMutation, useCreateUnitsMutation } from '../../properties/propertiesApi';
+import { useAddPropertyMutation, useCreateUnitsMutation } from '../../properties/propertiesApi';
 
 /** `saveGroups` creates the records of a plan, one request per property, and resolves with its success. */
 export function useUnitCreation() {
-  const [saveProperty] = useCreatePropertyMutation();
+  const [saveProperty] = useAddPropertyMutation();
   const [saveUnits] = useCreateUnitsMutation();
   const [{ isSaving, error }, setStatus] = useState({ isSaving: false });
 
