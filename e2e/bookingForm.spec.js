@@ -12,7 +12,7 @@ const {
   saveBooking,
   test,
 } = require('./support/bookingForm');
-const { chooseMenuAction, getButton, getVisibleText, openBooking } = require('./support/frontDesk');
+const { chooseMenuAction, getButton, openBooking } = require('./support/frontDesk');
 
 test('a new booking saves every field and opens its detail', async ({ owner, property, openFilledForm }) => {
   const page = await openFilledForm();
@@ -113,6 +113,18 @@ test('"Book another unit" saves the same guest and dates', async ({ owner, addSt
   expect(await listBookings(owner)).toMatchObject([stay, stay]);
 });
 
+test('a walk-in at 01:00 is booked for last night', async ({ owner, property, openDevice }) => {
+  const beforeLoad = (page) => page.clock.setSystemTime(`${owner.getDate(0)}T01:00Z`);
+  const page = await openNewBookingForm(await openDevice(owner, { beforeLoad }));
+  await getButton(page, 'Use last night').click();
+  await chooseOption(page, 'Unit', 'Garden');
+  await fillGuest(page);
+  await saveBooking(page);
+  expect(await listBookings(owner)).toMatchObject([
+    { check_in: owner.getDate(-1), check_out: owner.getDate(0) },
+  ]);
+});
+
 test('staff with one property can take a booking', async ({ owner, property, openDevice }) => {
   const page = await openNewBookingForm(await openDevice(await owner.addMember({ properties: [property] })));
   await chooseOption(page, 'Unit', /Garden.*Free/);
@@ -135,7 +147,7 @@ test('a cancelled booking edits only its notes', async ({ owner, addStay, openDe
   await expect(page.getByRole('textbox')).toHaveCount(1);
   await getInput(page, 'Notes').fill('Refunded');
   await saveBooking(page);
-  await expect(getVisibleText(page, 'Refunded')).toBeVisible();
+  expect(await listBookings(owner)).toMatchObject([{ status: 'cancelled', notes: 'Refunded' }]);
 });
 
 test('closing an edited form asks first', async ({ openFilledForm }) => {

@@ -73,6 +73,22 @@ test('long values and a concurrent edit', async ({ openDevice, owner }) => {
   await captureScreen(page, 'bookings-long-values');
 });
 
+test('walk-in after midnight', async ({ openDevice, owner }) => {
+  await owner.addProperty();
+  const beforeLoad = (page) => page.clock.setSystemTime(`${owner.getDate(0)}T01:00Z`);
+  const page = await openNewBookingForm(await openDevice(owner, { beforeLoad }));
+  await expect(page.getByRole('button', { name: 'Use last night' })).toBeVisible();
+  await captureScreen(page, 'booking-form-last-night');
+});
+
+test('booking form while loading', async ({ openDevice, owner }) => {
+  const beforeLoad = (page) => page.route(`${API_URL}/properties`, () => {});
+  const page = await openDevice(owner, { beforeLoad });
+  await openTab(page, 'Bookings');
+  await page.getByRole('button', { name: 'New booking' }).click();
+  await captureScreen(page, 'booking-form-loading');
+});
+
 test('notes of a cancelled booking', async ({ openDevice, owner }) => {
   const { units } = await owner.addProperty();
   await owner.transitionBooking(await owner.addBooking(units[0]), 'cancelled');

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button, displayToast, FormScreen, Notice } from '../../components';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
@@ -31,12 +32,12 @@ function useBookingForm({ booking, initialValues, properties }) {
       ? toFormValues(booking)
       : buildNewFormValues({ id: randomUUID(), initialValues, properties, scope, today }),
   );
-  const form = useForm({ defaultValues });
+  const form = useForm({ defaultValues, shouldFocusError: false });
   useFormDraft(form);
   return form;
 }
 
-function BookingFields({ form, properties, submission, onGuestCountLayout }) {
+function BookingFields({ form, properties, submission, registerSection }) {
   const { baseline, conflictError, clearConflict } = submission;
   const fieldProps = { form, properties, baseline };
   return (
@@ -44,10 +45,18 @@ function BookingFields({ form, properties, submission, onGuestCountLayout }) {
       <PropertyField form={form} properties={properties} onChange={clearConflict} />
       <StayDatesField form={form} isNew={!baseline} onChange={clearConflict} />
       <UnitField {...fieldProps} conflictError={conflictError} onChange={clearConflict} />
-      <GuestFields form={form} baseline={baseline} />
-      <GuestCountFields {...fieldProps} onLayout={onGuestCountLayout} />
-      <RevenueField form={form} />
-      <EmailField form={form} />
+      <View ref={registerSection('guest')} className="gap-3.5">
+        <GuestFields form={form} baseline={baseline} />
+      </View>
+      <View ref={registerSection('guestCount')}>
+        <GuestCountFields {...fieldProps} />
+      </View>
+      <View ref={registerSection('revenue')}>
+        <RevenueField form={form} />
+      </View>
+      <View ref={registerSection('email')}>
+        <EmailField form={form} />
+      </View>
       <ChannelField form={form} />
       {baseline ? null : <StatusField form={form} />}
     </>
@@ -62,7 +71,7 @@ export function BookingForm({ title, booking, initialValues, properties }) {
   const form = useBookingForm({ booking, initialValues, properties });
   const { errors, isDirty, isSubmitting } = form.formState;
   const { discardDialog, allowLeaving } = useDiscardConfirmation(isDirty);
-  const { scrollViewRef, scrollToTop, scrollToErrors, recordGuestCountLayout } = useErrorScrolling();
+  const { scrollViewRef, scrollToTop, scrollToErrors, registerSection } = useErrorScrolling();
   const submission = useBookingSubmission({ form, booking, onSaved: openDetail, onRefused: revealRefusal });
   const isCancelled = submission.baseline?.status === 'cancelled';
 
@@ -112,10 +121,12 @@ export function BookingForm({ title, booking, initialValues, properties }) {
           form={form}
           properties={properties}
           submission={submission}
-          onGuestCountLayout={recordGuestCountLayout}
+          registerSection={registerSection}
         />
       )}
-      <NotesField form={form} />
+      <View ref={registerSection('notes')}>
+        <NotesField form={form} />
+      </View>
       {discardDialog}
     </FormScreen>
   );

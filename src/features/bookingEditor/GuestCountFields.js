@@ -7,7 +7,7 @@ import { findUnit } from './unitOptions';
 
 const OCCUPANCY_FIELDS = ['unit_id', 'adults', 'children'];
 
-export function GuestCountFields({ form: { control }, properties, baseline, onLayout }) {
+export function GuestCountFields({ form: { control }, properties, baseline }) {
   const { t } = useTranslation('bookingEditor');
 
   function getCapacityError(values) {
@@ -35,24 +35,22 @@ export function GuestCountFields({ form: { control }, properties, baseline, onLa
   const stepperProps = { invalid: Boolean(error), className: 'flex-1' };
 
   return (
-    <View onLayout={onLayout}>
-      <FieldFrame error={error}>
-        <View className="flex-row gap-2.5">
-          <Stepper
-            label={t('fields.adults')}
-            min={1}
-            value={adults.value}
-            onChange={adults.onChange}
-            {...stepperProps}
-          />
-          <Stepper
-            label={t('fields.children')}
-            value={children.value}
-            onChange={children.onChange}
-            {...stepperProps}
-          />
-        </View>
-      </FieldFrame>
-    </View>
+    <FieldFrame error={error}>
+      <View className="flex-row gap-2.5">
+        <Stepper
+          label={t('fields.adults')}
+          min={1}
+          value={adults.value}
+          onChange={adults.onChange}
+          {...stepperProps}
+        />
+        <Stepper
+          label={t('fields.children')}
+          value={children.value}
+          onChange={children.onChange}
+          {...stepperProps}
+        />
+      </View>
+    </FieldFrame>
   );
 }

@@ -1,13 +1,21 @@
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
+const TOP_MARGIN = 12;
+// In the form's order. The stay's section is the first, and has no entry.
+const SECTION_FIELDS = {
+  guest: ['guest_name', 'guest_phone'],
+  guestCount: ['adults', 'children'],
+  revenue: ['room_revenue'],
+  email: ['guest_email'],
+  notes: ['notes'],
+};
 const STAY_FIELDS = ['property_id', 'check_in', 'check_out', 'unit_id'];
-const GUEST_COUNT_FIELDS = ['adults', 'children'];
 
-/** Scrolls to errors of the fields that cannot take focus. react-hook-form focuses the text fields itself. */
+/** Scrolls to the first section with an error. Focus cannot do this: pickers and steppers take none. */
 export function useErrorScrolling() {
   const scrollViewRef = useRef(null);
-  const guestCountOffset = useRef(0);
+  const sectionViews = useRef({});
 
   function scrollToOffset(y) {
     Keyboard.dismiss();
@@ -16,15 +24,20 @@ export function useErrorScrolling() {
 
   /** `errors` is keyed by field name. */
   function scrollToErrors(errors) {
-    const fields = Object.keys(errors);
-    if (fields.some((field) => STAY_FIELDS.includes(field))) scrollToOffset(0);
-    else if (fields.some((field) => GUEST_COUNT_FIELDS.includes(field)))
-      scrollToOffset(guestCountOffset.current);
+    const hasError = (fields) => fields.some((field) => field in errors);
+    if (hasError(STAY_FIELDS)) return scrollToOffset(0);
+    const section = Object.keys(SECTION_FIELDS).find((name) => hasError(SECTION_FIELDS[name]));
+    sectionViews.current[section]?.measureLayout(scrollViewRef.current.getInnerViewRef(), (_x, y) =>
+      scrollToOffset(y - TOP_MARGIN),
+    );
   }
 
-  function recordGuestCountLayout({ nativeEvent }) {
-    guestCountOffset.current = nativeEvent.layout.y;
+  /** Returns the `ref` of the view that holds a section of SECTION_FIELDS. */
+  function registerSection(name) {
+    return (view) => {
+      sectionViews.current[name] = view;
+    };
   }
 
-  return { scrollViewRef, scrollToTop: () => scrollToOffset(0), scrollToErrors, recordGuestCountLayout };
+  return { scrollViewRef, scrollToTop: () => scrollToOffset(0), scrollToErrors, registerSection };
 }
