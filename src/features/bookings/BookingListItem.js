@@ -43,9 +43,11 @@ export const BookingListItem = memoizeBookingRow(function BookingListItem({
               t('nightCount', { count: booking.night_count }),
             ])}
           </AppText>
-          <AppText weight="bold" tabular className="ml-auto">
-            {formatAmount(amount)}
-          </AppText>
+          {amount === undefined ? null : (
+            <AppText weight="bold" tabular className="ml-auto">
+              {formatAmount(amount)}
+            </AppText>
+          )}
         </View>
       </View>
     </Card>
