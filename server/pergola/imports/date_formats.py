@@ -105,3 +105,23 @@ def infer_order_from_nights(stays: Iterable[tuple[str, str, int]]) -> set[DateOr
         if len(matching_orders) == 1:
             proven_orders.update(matching_orders)
     return proven_orders
+
+
+def is_swappable(value: date) -> bool:
+    return value.day <= 12 and value.day != value.month
+
+
+def has_converted_dates(texts: Iterable[str]) -> bool:
+    """Recognise a file that was opened in a spreadsheet set to the other order.
+
+    The spreadsheet swaps day and month where it can, and leaves the other dates as text.
+    """
+    readings = {parse_date(text) for text in texts}
+    converted_dates = [dmy for dmy, mdy in readings if dmy and dmy == mdy]
+    has_text_dates = any((dmy is None) != (mdy is None) for dmy, mdy in readings)
+    has_ambiguous_dates = any(dmy and mdy and dmy != mdy for dmy, mdy in readings)
+    return (
+        has_text_dates
+        and not has_ambiguous_dates
+        and all(value.day <= 12 for value in converted_dates)
+    )

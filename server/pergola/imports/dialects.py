@@ -6,7 +6,11 @@ from dataclasses import dataclass
 from pergola.access import Caller
 from pergola.bookings.models import BookingStatus
 from pergola.imports.currencies import find_header_marks
-from pergola.imports.date_formats import infer_order_from_nights, infer_order_from_values
+from pergola.imports.date_formats import (
+    has_converted_dates,
+    infer_order_from_nights,
+    infer_order_from_values,
+)
 from pergola.imports.headers import ColumnMapping
 from pergola.imports.number_formats import infer_decimal_separator, parse_count
 from pergola.imports.phones import are_international, clean_phone
@@ -21,12 +25,8 @@ from pergola.imports.schemas import (
 )
 from pergola.imports.statuses import resolve_statuses
 
-DATE_FIELDS = (
-    ImportField.CHECK_IN,
-    ImportField.CHECK_OUT,
-    ImportField.BOOKED_ON,
-    ImportField.CANCELLED_ON,
-)
+STAY_DATE_FIELDS = (ImportField.CHECK_IN, ImportField.CHECK_OUT)
+DATE_FIELDS = (*STAY_DATE_FIELDS, ImportField.BOOKED_ON, ImportField.CANCELLED_ON)
 AMOUNT_FIELDS = (ImportField.ROOM_REVENUE, ImportField.NIGHTLY_RATE)
 
 
@@ -38,6 +38,7 @@ class Dialect:
     column_mapping: ColumnMapping
     status_mapping: dict[str, SourceStatus]
     date_order: DateOrder | None
+    has_converted_dates: bool
     decimal_separator: DecimalSeparator | None
     header_currency_marks: list[str]
     phone_country: str | None
@@ -63,6 +64,7 @@ def detect_dialect(
     caller: Caller,
 ) -> Dialect:
     status_words = dict.fromkeys(record.get_text(ImportField.STATUS) for record in records)
+    stay_dates = {record.get_text(field) for record in records for field in STAY_DATE_FIELDS}
     amounts = (record.get_amount_text() for record in records)
     amount_headers = [column_mapping[field] for field in AMOUNT_FIELDS if field in column_mapping]
     phones = {clean_phone(record.get_text(ImportField.GUEST_PHONE)) for record in records}
@@ -72,6 +74,7 @@ def detect_dialect(
         column_mapping=column_mapping,
         status_mapping=resolve_statuses(status_words, options.status_mapping),
         date_order=options.date_order or detect_date_order(records),
+        has_converted_dates=has_converted_dates(stay_dates),
         decimal_separator=options.decimal_separator
         or infer_decimal_separator(amounts, caller.currency_precision)
         or ("." if source == "pergola" else None),

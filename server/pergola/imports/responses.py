@@ -18,6 +18,7 @@ NoticeCode = Literal[
     "currency_sign_assumed",
     "amount_from_nightly_rate",
     "cancelled_amount_zeroed",
+    "date_may_be_swapped",
     "adults_assumed",
     "phone_not_read",
     "email_not_read",

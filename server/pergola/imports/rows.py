@@ -20,6 +20,7 @@ from pergola.imports.cells import (
     read_stay_dates,
 )
 from pergola.imports.currencies import SHARED_SIGNS, normalize_mark
+from pergola.imports.date_formats import is_swappable
 from pergola.imports.dialects import Dialect
 from pergola.imports.phones import clean_phone, parse_phone
 from pergola.imports.records import Record
@@ -85,6 +86,8 @@ class RowParser:
         status, cancellation_reason = self.read_status()
         check_in, check_out = dates = read_stay_dates(self.record, self.dialect)
         validate_stay_dates(check_in, check_out)
+        if self.dialect.has_converted_dates and any(map(is_swappable, dates)):
+            self.notices.append("date_may_be_swapped")
         is_cancelled = status == BookingStatus.CANCELLED
         adults, children = self.read_party()
         values = validate_values(

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from pergola.imports.date_formats import parse_date
-from tests.imports.uploads import build_row, import_rows
+from tests.imports.uploads import build_row, import_rows, list_notices
 
 
 @pytest.mark.parametrize(
@@ -89,6 +89,15 @@ async def test_rows_that_prove_opposite_orders_are_asked_about(owner, unit):
     )
 
     assert [question["code"] for question in report["questions"]] == ["date_order"]
+
+
+async def test_dates_that_a_spreadsheet_may_have_swapped_get_a_notice(owner, unit):
+    converted_row = build_row(arrival="2027-04-05", departure="2027-06-05")
+    text_row = build_row(arrival="20/09/2027", departure="22/09/2027")
+
+    report = await import_rows(owner, converted_row, text_row)
+
+    assert list_notices(report) == {"date_may_be_swapped": [2]}
 
 
 async def test_the_nights_give_the_departure_when_the_file_has_none(owner, unit):
