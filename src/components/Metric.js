@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
+import { textVariants } from '../styles/typography';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -41,6 +42,8 @@ export function MetricDelta({ text, accessibilityLabel, direction, isFavorable =
 function MetricContent({ label, value, caption, icon, trailingIcon, delta, size = 'regular' }) {
   const { variants, wideLengths, narrowLengths } = SIZES[size];
   const thresholds = useIsNarrowScreen() ? narrowLengths : wideLengths;
+  // A smaller variant keeps the largest one's line height, so that neighbouring metrics stay aligned.
+  const { lineHeight } = textVariants[variants[0]];
   const variantIndex = thresholds.filter((length) => String(value).length > length).length;
   return (
     <View className="gap-0.5">
@@ -51,7 +54,14 @@ function MetricContent({ label, value, caption, icon, trailingIcon, delta, size 
         </AppText>
         {trailingIcon ? <Icon name={trailingIcon} size={14} tone="mutedText" /> : null}
       </View>
-      <AppText variant={variants[variantIndex]} weight="bold" tabular numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant={variants[variantIndex]}
+        weight="bold"
+        tabular
+        style={{ lineHeight }}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </AppText>
       {caption ? (

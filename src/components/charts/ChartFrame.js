@@ -9,6 +9,8 @@ import { createScale, estimateLabelWidth, getAxisMax, layOutAxisLabels } from '.
 
 const TOP_MARGIN = 10;
 const BOTTOM_MARGIN = 20;
+// Leaves room for the marker of the last point.
+const RIGHT_MARGIN = 2;
 const NO_POINTER_EVENTS = { pointerEvents: 'none' };
 
 /** Sits above the touched point: the spacers divide the free width in proportion to its position. */
@@ -50,7 +52,7 @@ export function ChartFrame({
   const ticks = tickValues.map((value) => ({ value, text: formatAxisValue(value) }));
   const scale = createScale({
     left: Math.max(...ticks.map(({ text }) => estimateLabelWidth(text))) + 8,
-    right: width,
+    right: width - RIGHT_MARGIN,
     top: TOP_MARGIN,
     bottom: height - BOTTOM_MARGIN,
     pointCount: points.length,

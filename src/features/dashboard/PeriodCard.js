@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Card, Metric, SectionHeader } from '../../components';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { ROUTES } from '../../navigation/routes';
 import { formatNightRange } from '../../utils/dateFormats';
 import { QuerySection } from '../connectivity/QuerySection';
@@ -17,12 +18,19 @@ import { OccupancyTrend } from './OccupancyTrend';
 // The first label is the longer one, and needs the extra width on a narrow screen.
 const METRIC_CLASSES = { gbv: 'flex-[8]', nights_sold: 'flex-[7]' };
 
+/** A period always holds today, so its years are left out, which keeps the range on one line. */
+function formatPeriodDates(period) {
+  return formatNightRange(period).replace(/ \d{4}/g, '');
+}
+
 function PeriodTotals({ stats: { period, period_to_date: periodToDate, change, today } }) {
   const { t } = useTranslation('dashboard');
   const formatAmount = useMoneyFormatter();
   const { explainMetric, explanationSheet } = useMetricExplanation();
   // The totals include nights booked ahead, but the changes cover only the elapsed dates.
   const coverage = periodToDate.end_date < period.end_date ? 'elapsedDates' : 'wholePeriod';
+  // A narrow screen has no room for "on last year", which the note below also says.
+  const deltaContext = useIsNarrowScreen() && coverage === 'wholePeriod' ? undefined : coverage;
   const noBaseDelta = { direction: 'flat', text: t('noneLastYear') };
 
   return (
@@ -33,7 +41,7 @@ function PeriodTotals({ stats: { period, period_to_date: periodToDate, change, t
             key={metric}
             label={t(`performance:metrics.${metric}.label`)}
             value={formatMetric(period, metric, formatAmount)}
-            delta={change && (describeChange(change[metric], { context: coverage }) ?? noBaseDelta)}
+            delta={change && (describeChange(change[metric], { context: deltaContext }) ?? noBaseDelta)}
             onPress={() => explainMetric(metric)}
             className={className}
           />
@@ -61,7 +69,7 @@ export function PeriodCard({ period, onChangePeriod, query }) {
           <>
             <SectionHeader
               variant="muted"
-              title={formatNightRange(stats.period, stats.today)}
+              title={formatPeriodDates(stats.period)}
               actionLabel={t('performance:title')}
               onAction={() => navigation.navigate(ROUTES.performance, { period })}
             />

@@ -1,15 +1,11 @@
 import { i18n } from '../../locales/i18n';
-import { formatPercent } from '../../utils/numbers';
+import { formatNumber, formatPercent } from '../../utils/numbers';
 
-function getPercentMagnitude(ratio) {
-  return Math.round(Math.abs(ratio) * 100);
-}
-
-function buildDelta(ratio, magnitudeText, context) {
-  if (getPercentMagnitude(ratio) === 0) {
+function buildDelta(roundedChange, magnitudeText, context) {
+  if (roundedChange === 0) {
     return { direction: 'flat', text: i18n.t('performance:change.flat', { context }) };
   }
-  const direction = ratio > 0 ? 'up' : 'down';
+  const direction = roundedChange > 0 ? 'up' : 'down';
   const text = i18n.t('performance:change.amount', { amount: magnitudeText, context });
   return { direction, text, accessibilityLabel: i18n.t(`performance:change.${direction}`, { text }) };
 }
@@ -22,12 +18,14 @@ function buildDelta(ratio, magnitudeText, context) {
  */
 export function describeChange(ratio, { context } = {}) {
   if (ratio === null) return null;
-  return buildDelta(ratio, formatPercent(Math.abs(ratio)), context);
+  const percent = Math.round(ratio * 100);
+  return buildDelta(percent, formatPercent(Math.abs(percent) / 100), context);
 }
 
 /** Converts the difference between two occupancy ratios to a `delta` in percentage points. */
 export function describePointChange(difference) {
   if (difference === null) return null;
-  const count = getPercentMagnitude(difference);
-  return buildDelta(difference, i18n.t('performance:change.points', { count }));
+  const points = Math.round(difference * 1000) / 10;
+  const count = Math.abs(points);
+  return buildDelta(points, i18n.t('performance:change.points', { count, value: formatNumber(count, 1) }));
 }

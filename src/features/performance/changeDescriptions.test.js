@@ -13,5 +13,5 @@ test('a change on zero has no percentage', () => {
 });
 
 test('an occupancy change is in points', () => {
-  expect(describePointChange(0.05).text).toBe('5 points');
+  expect(describePointChange(-0.004).text).toBe('0.4 points');
 });
