@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Avatar, displayToast, ListRow, Notice, StatusPill } from '../../components';
+import { AppText, Avatar, displayToast, Notice, StatusPill } from '../../components';
 import { EditorScreen } from '../editor/EditorScreen';
 import { EditorSection } from '../editor/EditorSection';
 import { useEditor } from '../editor/useEditor';
@@ -12,6 +13,24 @@ import { AccessFields } from './AccessFields';
 import { useResendInvitationMutation, useRevokeMemberMutation, useUpdateMemberMutation } from './teamApi';
 
 const STATUS_TONES = { invited: 'pending', active: 'confirmed' };
+
+function MemberHeader({ member: { name, email, status } }) {
+  const { t } = useTranslation('team');
+  return (
+    <View className="items-center gap-1 py-2">
+      <Avatar name={name || email} size={56} className="mb-1" />
+      <AppText variant="cardTitle" align="center" className="max-w-full">
+        {name || email}
+      </AppText>
+      {name ? (
+        <AppText variant="secondary" tone="mutedText" align="center" className="max-w-full">
+          {email}
+        </AppText>
+      ) : null}
+      <StatusPill label={t(`status.${status}`)} tone={STATUS_TONES[status]} className="mt-1" />
+    </View>
+  );
+}
 
 function MemberActions({ member: { id, name, email, status }, onRevoked }) {
   const { t } = useTranslation('team');
@@ -71,12 +90,7 @@ export function MemberForm({ member, properties }) {
 
   return (
     <EditorScreen editor={editor} title={t('memberTitle')}>
-      <ListRow
-        leading={<Avatar name={member.name || member.email} />}
-        title={member.name || member.email}
-        subtitle={member.name && member.email}
-        trailing={<StatusPill label={t(`status.${member.status}`)} tone={STATUS_TONES[member.status]} />}
-      />
+      <MemberHeader member={member} />
       <AccessFields form={editor.form} properties={properties} />
       {isCurrentUser && role === 'staff' ? <Notice tone="pending" message={t('selfDemotion')} /> : null}
       {isCurrentUser ? null : <MemberActions member={member} onRevoked={closeEditor} />}
