@@ -14,7 +14,8 @@ from pergola.imports.bulk_insert import NewBooking
 
 
 def get_demo_range(today: date) -> DateRange:
-    return DateRange(date(today.year - 1, 1, 1), date(today.year + 1, 10, 1))
+    # In January, the last 30 days are compared with dates in the December before last year.
+    return DateRange(date(today.year - 2, 12, 1), date(today.year + 1, 10, 1))
 
 
 def list_bookings(
