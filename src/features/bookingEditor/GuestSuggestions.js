@@ -27,7 +27,7 @@ export function GuestSuggestions({ form, onSelect }) {
   return (
     <View className="-mt-1.5 gap-1.5">
       <AppText variant="caption" tone="mutedText">
-        {t('suggestions.title')}
+        {t('returningGuests')}
       </AppText>
       {guests.slice(0, MAX_SUGGESTION_COUNT).map((guest) => (
         <ListRow
@@ -36,7 +36,7 @@ export function GuestSuggestions({ form, onSelect }) {
           title={guest.guest_name}
           subtitle={joinDetails([
             guest.guest_phone && formatPhone(guest.guest_phone),
-            t('suggestions.lastStay', { date: formatDate(guest.last_check_in, 'short', today) }),
+            formatDate(guest.last_check_in, 'short', today),
           ])}
           onPress={() => onSelect(guest)}
         />
