@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
@@ -10,11 +9,11 @@ import {
   SkeletonList,
 } from '../../components';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { ROUTES } from '../../navigation/routes';
 import { formatDate } from '../../utils/dateFormats';
 import { countNights } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { BookingListItem } from '../bookings/BookingListItem';
+import { useOpenBooking } from '../bookings/useOpenBooking';
 import { useIsOffline } from '../connectivity/connectivityHooks';
 import { useToday } from '../session/sessionHooks';
 import { useFeedPaging } from './useFeedPaging';
@@ -53,13 +52,9 @@ export function NextPageStatus({ query }) {
 }
 
 export function FeedList({ query, emptyState }) {
-  const navigation = useNavigation();
   const pagingProps = useFeedPaging(query);
   const refreshProps = usePullToRefresh(query.refetch);
-  const openBooking = useCallback(
-    ({ id }) => navigation.navigate(ROUTES.bookingOverview, { bookingId: id }),
-    [navigation],
-  );
+  const openBooking = useOpenBooking();
   const renderItem = useCallback(
     ({ item }) => <BookingListItem booking={item} onPress={openBooking} className="mx-4 mb-2.5" />,
     [openBooking],
