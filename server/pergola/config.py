@@ -21,6 +21,8 @@ class DatabaseSettings(BaseSettings):
     database_url: str
     # Each running job holds one connection for its lock, and needs another for its work.
     database_pool_size: int = Field(default=10, ge=4)
+    # False for a pooler in transaction mode, which does not keep named prepared statements.
+    database_statement_cache: bool = True
 
 
 class Settings(DatabaseSettings):

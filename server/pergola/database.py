@@ -41,6 +41,13 @@ BULK_POOL_SIZE = 2
 # PostgreSQL releases the locks of a worker that vanished in mid-transaction after this time.
 IDLE_TRANSACTION_TIMEOUT_SECONDS = 60
 
+# The empty name is PostgreSQL's unnamed statement, which the next one replaces.
+UNNAMED_STATEMENT_OPTIONS = {
+    "statement_cache_size": 0,
+    "prepared_statement_cache_size": 0,
+    "prepared_statement_name_func": lambda: "",
+}
+
 ValueT = TypeVar("ValueT")
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -83,6 +90,7 @@ def create_engine(
                 "jit": "off",
                 "idle_in_transaction_session_timeout": f"{IDLE_TRANSACTION_TIMEOUT_SECONDS}s",
             },
+            **({} if settings.database_statement_cache else UNNAMED_STATEMENT_OPTIONS),
         },
         pool_size=pool_size or settings.database_pool_size,
         max_overflow=0,

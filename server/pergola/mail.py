@@ -2,6 +2,7 @@
 
 import asyncio
 from dataclasses import dataclass
+from email.header import Header
 from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid, parseaddr
 from typing import Annotated, Protocol
@@ -43,11 +44,17 @@ def render_email(template_name: str, *, recipient: str, subject: str, **context:
     return Email(recipient=recipient, subject=subject, text=text, html=html)
 
 
+def encode_subject(subject: str) -> str:
+    """`message["Subject"] = subject` would decode a name's "=?...?=", line breaks included."""
+    is_plain = subject.isascii() and "=?" not in subject
+    return subject if is_plain else Header(subject, "utf-8", header_name="Subject").encode()
+
+
 def build_message(email: Email, sender: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
     message["To"] = email.recipient
-    message["Subject"] = email.subject
+    message.set_raw("Subject", encode_subject(email.subject))
     message["Date"] = format_datetime(get_now())
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
     message.set_content(email.text)

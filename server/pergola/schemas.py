@@ -17,6 +17,7 @@ from pydantic import (
 from pydantic_core import PydanticCustomError
 
 from pergola.dates import MAX_DATE, MIN_DATE
+from pergola.money import MAX_PRECISION, round_amount
 
 ISO_DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}")
 # PostgreSQL cannot store NUL, and the other control characters have no use in a name.
@@ -66,6 +67,21 @@ def require_supported_date(value: date) -> date:
     raise PydanticCustomError("date_out_of_range", "must be in the years 2000 to 2099")
 
 
+def normalize_email(value: str) -> str:
+    # Mail software decodes "=?...?=" (RFC 2047), which could turn it into another address.
+    if "=?" in value:
+        raise PydanticCustomError("invalid_characters", "must not contain an encoded word")
+    return value.lower()
+
+
+def normalize_amount(value: Decimal) -> Decimal:
+    """Drop the sign of "-0", and an exponent such as that of "0e-99999", which asyncpg refuses."""
+    rounded_value = round_amount(value, MAX_PRECISION)
+    if rounded_value != value:
+        raise PydanticCustomError("too_many_decimals", "has more decimals than any currency")
+    return abs(rounded_value)
+
+
 def refuse_characters(pattern: re.Pattern[str]) -> AfterValidator:
     def validate_text(value: str) -> str:
         if pattern.search(value):
@@ -93,9 +109,9 @@ Note = Annotated[
     StringConstraints(strip_whitespace=True, max_length=MAX_NOTE_LENGTH),
     refuse_characters(CONTROL_CHARACTER_EXCEPT_WHITESPACE_PATTERN),
 ]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
-# `abs` turns "-0" into 0. The currency's decimals are checked by `money.validate_precision`.
-Amount = Annotated[Decimal, Field(ge=0, lt=AMOUNT_LIMIT), AfterValidator(abs)]
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email)]
+# The currency's decimals are checked by `money.validate_precision`.
+Amount = Annotated[Decimal, Field(ge=0, lt=AMOUNT_LIMIT), AfterValidator(normalize_amount)]
 FormattedAmount = Annotated[
     str, Field(description="A decimal at the currency's precision.", examples=["885.00"])
 ]

@@ -9,6 +9,7 @@ from pergola.access import Caller
 from pergola.blocks.models import Block
 from pergola.blocks.nights import list_block_nights
 from pergola.blocks.schemas import BlockCreate, BlockUpdate
+from pergola.bookings.units import load_requested_unit
 from pergola.errors import ConflictError, NotFoundError
 from pergola.events.publisher import Change, publish_change
 from pergola.idempotency import insert_once
@@ -26,7 +27,9 @@ async def create_blocks(session: AsyncSession, caller: Caller, *, body: BlockCre
     caller.require_property_access(body.property_id)
     validate_dates(body.start_date, body.end_date)
     await lock_properties(session, [body.property_id])
-    property_unit_ids = await load_unit_ids(session, body.property_id, required_ids=body.unit_ids)
+    property_unit_ids = await load_unit_ids(
+        session, caller, body.property_id, required_ids=body.unit_ids
+    )
 
     values = body.model_dump(exclude={"id", "unit_ids"})
     request_id = body.id or uuid4()
@@ -54,7 +57,9 @@ async def update_block(
 ) -> None:
     block = await lock_record(session, caller, Block, block_id)
     validate_dates(body.start_date or block.start_date, body.end_date or block.end_date)
-    property_unit_ids = await load_unit_ids(session, block.property_id, required_ids=body.unit_ids)
+    property_unit_ids = await load_unit_ids(
+        session, caller, block.property_id, required_ids=body.unit_ids
+    )
     for name, value in body.model_dump(exclude_unset=True, exclude={"unit_ids"}).items():
         setattr(block, name, value)
 
@@ -108,11 +113,13 @@ def copy_block(block: Block, *, unit_id: UUID | None, created_by: UUID) -> Block
 
 
 async def load_unit_ids(
-    session: AsyncSession, property_id: UUID, *, required_ids: set[UUID] | None
+    session: AsyncSession, caller: Caller, property_id: UUID, *, required_ids: set[UUID] | None
 ) -> set[UUID]:
     """Return the ids of all the property's units, which must include `required_ids`."""
     unit_ids = set(await session.scalars(select(Unit.id).where(Unit.property_id == property_id)))
     if unknown_ids := (required_ids or set()) - unit_ids:
+        # A unit of an unassigned property is a 403, as everywhere else.
+        await load_requested_unit(session, caller=caller, unit_id=min(unknown_ids))
         raise NotFoundError("unit", min(unknown_ids))
     return unit_ids
 
