@@ -5,6 +5,8 @@ from datetime import UTC, date, datetime, timedelta
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
+from babel.core import get_global
+
 MIN_DATE = date(2000, 1, 1)
 MAX_DATE = date(2099, 12, 31)
 ONE_DAY = timedelta(days=1)
@@ -31,6 +33,13 @@ def get_now() -> datetime:
 
 def get_today(timezone: str) -> date:
     return get_now().astimezone(ZoneInfo(timezone)).date()
+
+
+def get_timezone_country(timezone: str) -> str | None:
+    """Return the ISO 3166 code of the zone's country. CLDR lists a renamed zone by its old name."""
+    cldr_name = get_global("zone_aliases").get(timezone, timezone)
+    country: str | None = get_global("zone_territories").get(cldr_name)
+    return country
 
 
 def merge_ranges(ranges: Iterable[DateRange]) -> list[DateRange]:

@@ -5,8 +5,8 @@ from collections.abc import Collection
 from functools import cache
 
 import phonenumbers
-from babel.core import get_global
 
+from pergola.dates import get_timezone_country
 from pergola.imports.text import normalize_characters
 
 # Shorter digit strings are national numbers far more often than international ones.
@@ -54,7 +54,7 @@ def parse_phone(phone: str, *, country: str | None, lacks_plus: bool) -> str | N
 
 def are_international(phones: Collection[str], timezone: str) -> bool:
     """Tell whether every cleaned phone without "+" can only be read with a country code first."""
-    local_country = get_global("zone_territories").get(timezone)
+    local_country = get_timezone_country(timezone)
     for phone in phones:
         international = format_e164(f"+{phone}")
         digit_count = sum(map(str.isdigit, phone))

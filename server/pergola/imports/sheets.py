@@ -26,10 +26,7 @@ from pergola.imports.text import clean_cell
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
-# Bookings hold too little prose to tell more code pages apart: with each further candidate, the
-# detector misreads some Windows-1252 or UTF-8 files.
-LEGACY_ENCODINGS = ["cp1252", "gb18030"]
-ENCODINGS = ["ascii", "utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32", *LEGACY_ENCODINGS]
+UNICODE_ENCODINGS = ["ascii", "utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32"]
 SEPARATORS = ",;\t|"
 # The header is one of this many first rows.
 HEADER_SEARCH_ROW_COUNT = 30
@@ -53,14 +50,16 @@ def is_workbook(content: bytes) -> bool:
     return content.startswith((ZIP_SIGNATURE, XLS_SIGNATURE))
 
 
-def read_document(content: bytes) -> Document:
+def read_document(content: bytes, code_pages: list[str]) -> Document:
     if is_workbook(content):
         return Document(read_workbook(content))
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    match = charset_normalizer.from_bytes(
+        content, cp_isolation=UNICODE_ENCODINGS + code_pages
+    ).best()
     if match is None:
         raise create_unreadable_error("it is not text in a known encoding")
     rows = collect_rows(read_csv_rows(str(match)))
-    return Document({None: rows}, has_legacy_encoding=match.encoding in LEGACY_ENCODINGS)
+    return Document({None: rows}, has_legacy_encoding=match.encoding in code_pages)
 
 
 def create_unreadable_error(cause: object) -> FieldError:

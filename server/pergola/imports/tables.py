@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from itertools import islice
 
 from pergola.errors import FieldError
+from pergola.imports.code_pages import list_code_pages
 from pergola.imports.date_formats import parse_date
 from pergola.imports.headers import MAX_HEADER_LENGTH, count_matched_fields, detect_source
 from pergola.imports.limits import validate_row_count
@@ -32,8 +33,8 @@ class Table:
     max_cell_count: int
 
 
-def read_table(content: bytes, sheet_name: str | None) -> Table:
-    document = read_document(content)
+def read_table(content: bytes, *, timezone: str, sheet_name: str | None = None) -> Table:
+    document = read_document(content, list_code_pages(timezone))
     sheets = {name: rows for name, rows in document.sheets.items() if rows}
     if not sheets:
         raise FieldError("file", "empty_file", "file has no rows")

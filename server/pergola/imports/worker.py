@@ -70,7 +70,9 @@ def execute_job(job: ImportJob) -> Response:
     gc.freeze()
     try:
         with limit_memory(MAX_READER_MEMORY_BYTES):
-            table = read_table(job.content, job.options.sheet_name)
+            table = read_table(
+                job.content, timezone=job.caller.timezone, sheet_name=job.options.sheet_name
+            )
         report = asyncio.run(import_in_transaction(table, job))
     except ApiError as error:
         return create_error_response(error.status_code, error.body)

@@ -30,7 +30,7 @@ async def test_a_file_over_10_mb_is_refused(owner):
 
 
 def test_the_last_allowed_row_is_read():
-    assert len(read_table(build_long_file(MAX_ROW_COUNT), None).rows) == MAX_ROW_COUNT
+    assert len(read_table(build_long_file(MAX_ROW_COUNT), timezone="UTC").rows) == MAX_ROW_COUNT
 
 
 async def test_one_row_too_many_is_refused(owner):

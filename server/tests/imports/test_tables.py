@@ -12,18 +12,35 @@ CELLS = ["José Muñoz", "2027-04-02", "2027-04-05", "1.234,56 €"]
 TEXT = 'Guest,Arrival,Departure,Total\nJosé Muñoz,2027-04-02,2027-04-05,"1.234,56 €"\n'
 
 
-def read_cells(content):
-    table = read_table(content, None)
+def read_cells(content, timezone="UTC"):
+    table = read_table(content, timezone=timezone)
     return [table.headers, *(row.cells for row in table.rows)]
 
 
 def list_row_numbers(content):
-    return [row.number for row in read_table(content, None).rows]
+    return [row.number for row in read_table(content, timezone="UTC").rows]
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "cp1252"])
 def test_the_encoding_does_not_matter(encoding):
     assert read_cells(TEXT.encode(encoding)) == [HEADERS, CELLS]
+
+
+@pytest.mark.parametrize(
+    ("timezone", "encoding", "name"),
+    [
+        ("Europe/Warsaw", "cp1250", "Łukasz Wójcik"),
+        ("Europe/Kyiv", "cp1251", "Іван Петренко"),
+        ("Europe/Athens", "cp1253", "Μαρία Νικολάου"),
+        ("Europe/Istanbul", "cp1254", "Ayşe Çağlar"),
+        ("Asia/Tokyo", "cp932", "山田太郎"),
+        ("Asia/Bangkok", "cp874", "สมชาย ใจดี"),
+    ],
+)
+def test_a_file_in_the_local_code_page_keeps_its_names(timezone, encoding, name):
+    content = f"Guest,Arrival,Departure,Total\n{name},2027-04-02,2027-04-05,900\n".encode(encoding)
+
+    assert read_cells(content, timezone)[1][0] == name
 
 
 @pytest.mark.parametrize("name", ["褂喝巩流" * 4, "Анна Смирнова", "Sam 👩\u200d💻 ✅"])
@@ -65,7 +82,7 @@ def test_repeated_headers_are_numbered():
 
 def test_an_unclosed_quote_is_refused_with_its_row():
     with pytest.raises(FieldError, match="row 3"):
-        read_table(f'{TEXT}"Tom,,,1\nAna,,,2\n'.encode(), None)
+        read_table(f'{TEXT}"Tom,,,1\nAna,,,2\n'.encode(), timezone="UTC")
 
 
 @pytest.mark.parametrize(
@@ -92,13 +109,13 @@ def test_a_table_away_from_the_corner_keeps_its_row_numbers():
 def test_the_sheet_with_booking_headers_is_chosen():
     content = build_workbook(Prices=[["Season", "Rate"]], Empty=[], Bookings=[HEADERS, CELLS])
 
-    assert read_table(content, None).sheet_name == "Bookings"
+    assert read_table(content, timezone="UTC").sheet_name == "Bookings"
 
 
 def test_the_owner_can_choose_another_sheet():
     content = build_workbook(Current=[HEADERS, CELLS], Previous=[HEADERS, CELLS, CELLS])
 
-    assert len(read_table(content, "Previous").rows) == 2
+    assert len(read_table(content, timezone="UTC", sheet_name="Previous").rows) == 2
 
 
 def test_a_hidden_sheet_is_not_offered():
@@ -108,4 +125,4 @@ def test_a_hidden_sheet_is_not_offered():
     hidden_sheet.append(HEADERS)
     hidden_sheet.sheet_state = "hidden"
 
-    assert read_table(save_workbook(workbook), None).sheet_names == ["Sheet"]
+    assert read_table(save_workbook(workbook), timezone="UTC").sheet_names == ["Sheet"]
