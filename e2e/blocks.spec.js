@@ -120,7 +120,7 @@ test('a retry after a lost response saves once', async ({ openDevice, owner }) =
   const page = await openNewBlock(openDevice, owner);
   async function dropResponse(route) {
     await route.fetch();
-    await route.fulfill({ status: 503, json: {} });
+    await route.fulfill({ status: 503, json: { code: 'unavailable' } });
   }
   await page.route(`${API_URL}/blocks`, dropResponse, { times: 1 });
 

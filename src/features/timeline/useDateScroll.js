@@ -18,7 +18,10 @@ export function useDateScroll(initialDate) {
   const [anchorDate, setAnchorDate] = useState(initialDate);
   const scrollViewRef = useRef(null);
   const scrollX = useSharedValue(ANCHOR_OFFSET);
-  const recordScrollX = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const hasContentSize = useSharedValue(false);
+  const recordScrollX = useAnimatedScrollHandler((event) => {
+    if (hasContentSize.get()) scrollX.set(event.contentOffset.x);
+  });
   const weekIndex = useScrollIndex(scrollX, WEEK_WIDTH);
   const originDate = addDays(anchorDate, -PAST_DAY_COUNT);
   const range = useMemo(
@@ -32,8 +35,9 @@ export function useDateScroll(initialDate) {
     scrollViewRef.current?.scrollTo({ x: ANCHOR_OFFSET, animated: false });
   }
 
-  // A scroll view mounts at offset 0, and can be moved only once its content has a size.
-  function restoreOffset() {
+  // A scroll view is at offset 0 until its content has a size: after it mounts, and after it was hidden.
+  function restoreOffset(contentWidth) {
+    hasContentSize.set(contentWidth > 0);
     scrollViewRef.current?.scrollTo({ x: scrollX.get(), animated: false });
   }
 
