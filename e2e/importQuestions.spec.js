@@ -93,5 +93,5 @@ test('the phone country can be declined', async ({ uploadFile }) => {
   const page = await uploadFile([`${HEADER},Phone`, `${AMELIA_ROW},07400 123456`]);
   await chooseOption(page, /^Country/, /^Not sure/);
   await pressButton(page, 'Continue');
-  await expect(page.getByText(/kept in the booking's notes \(row 2\)/)).toBeVisible();
+  await expect(page.getByText(/kept in the booking's notes \(row\s2\)/)).toBeVisible();
 });

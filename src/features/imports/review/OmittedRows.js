@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -13,13 +13,19 @@ const CATEGORIES = {
   skipped: { icon: 'remove-circle-outline', tone: 'neutral' },
 };
 
-function OmittedRowList({ report, category, onBack }) {
+/** Lists the rows of the category that `flow.step` names. */
+export function OmittedRowsStep({ flow }) {
   const { t } = useTranslation('imports');
+  const category = flow.step;
+  const report = flow.result ?? flow.report;
+  const closeList = () => flow.openStep(null);
+  // Android's back button and the back swipe close the list, not the screen.
+  usePreventRemove(true, closeList);
   const { rowsKey, RowCard } = CATEGORIES[category];
   const rows = report[rowsKey];
   const count = report[`${category}_count`];
   return (
-    <ImportFrame title={t(`omitted.${category}.title`, { count })} onClose={undefined} onBack={onBack}>
+    <ImportFrame title={t(`omitted.${category}.title`, { count })} onClose={undefined} onBack={closeList}>
       <FlatList
         data={rows}
         keyExtractor={(row) => String(row.row_number)}
@@ -38,15 +44,10 @@ function OmittedRowList({ report, category, onBack }) {
   );
 }
 
-/**
- * The rows that `report` leaves out: `links` has one row for each non-empty category, and `openList` is the
- * screen of the one that was pressed, or null.
- */
-export function useOmittedRows(report, categories = Object.keys(CATEGORIES)) {
+/** One row for each of `categories` that is not empty in `report`. */
+export function OmittedRowLinks({ report, categories = Object.keys(CATEGORIES), onOpen }) {
   const { t } = useTranslation('imports');
-  const [openCategory, setOpenCategory] = useState(null);
-
-  const links = categories
+  return categories
     .filter((category) => report[`${category}_count`] > 0)
     .map((category) => {
       const { rowsKey, icon, tone } = CATEGORIES[category];
@@ -56,12 +57,8 @@ export function useOmittedRows(report, categories = Object.keys(CATEGORIES)) {
           leading={<IconDisc name={icon} tone={tone} />}
           title={t(`omitted.${category}.title`, { count: report[`${category}_count`] })}
           subtitle={t(`omitted.${category}.subtitle`)}
-          onPress={rowsKey && (() => setOpenCategory(category))}
+          onPress={rowsKey && (() => onOpen(category))}
         />
       );
     });
-  const openList = openCategory && (
-    <OmittedRowList report={report} category={openCategory} onBack={() => setOpenCategory(null)} />
-  );
-  return { links, openList };
 }

@@ -6,16 +6,14 @@ import { navigateToTab, ROUTES } from '../../../navigation/routes';
 import { useToday } from '../../session/sessionHooks';
 import { ImportFrame } from '../ImportFrame';
 import { countImportedRows } from '../importState';
-import { useOmittedRows } from './OmittedRows';
+import { OmittedRowLinks } from './OmittedRows';
 
 export function ResultStep({ flow }) {
   const { t } = useTranslation('imports');
   const navigation = useNavigation();
   const today = useToday();
-  const { links, openList } = useOmittedRows(flow.result, ['refused', 'changed']);
   const count = countImportedRows(flow);
   const nextScreen = flow.report.summary.last_check_out > today ? 'calendar' : 'revenue';
-  if (openList) return openList;
 
   function openNextScreen() {
     if (nextScreen === 'calendar') navigateToTab(navigation, ROUTES.calendar);
@@ -37,7 +35,7 @@ export function ResultStep({ flow }) {
           title={t('result.title', { count })}
           message={t(count > 0 ? `result.${nextScreen}.message` : 'result.emptyMessage')}
         />
-        {links}
+        <OmittedRowLinks report={flow.result} categories={['refused', 'changed']} onOpen={flow.openStep} />
       </ScreenScrollView>
     </ImportFrame>
   );

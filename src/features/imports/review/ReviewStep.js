@@ -7,11 +7,12 @@ import { useOrganisation } from '../../session/sessionHooks';
 import { ImportFrame, UploadProgress } from '../ImportFrame';
 import { describeNotice, describeUploadError } from '../importMessages';
 import { AnswerLinks } from './AnswerLinks';
-import { useOmittedRows } from './OmittedRows';
+import { OmittedRowLinks } from './OmittedRows';
 import { PreviewRowCard } from './RowCards';
 import { SummaryCard } from './SummaryCard';
 
 const COLLAPSED_ROW_COUNT = 3;
+const WARNING_CODES = ['date_may_be_swapped', 'encoding_assumed'];
 
 function ReviewFooter({ flow }) {
   const { t } = useTranslation('imports');
@@ -77,18 +78,16 @@ export function ReviewStep({ flow }) {
   const { t } = useTranslation('imports');
   const { currency } = useOrganisation();
   const { report } = flow;
-  const { links, openList } = useOmittedRows(report);
-  if (openList) return openList;
 
   return (
     <ImportFrame title={t('review.screenTitle')} footer={<ReviewFooter flow={flow} />}>
       <ScreenScrollView onRefresh={async () => flow.isUploading || flow.refreshPreview()}>
         <SummaryCard document={flow.document} report={report} />
-        {links}
+        <OmittedRowLinks report={report} onOpen={flow.openStep} />
         {report.notices.map((notice) => (
           <Notice
             key={notice.code}
-            tone="inHouse"
+            tone={WARNING_CODES.includes(notice.code) ? 'pending' : 'inHouse'}
             message={describeNotice(notice, { currency, sheetName: report.sheet_name })}
           />
         ))}
