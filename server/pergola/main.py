@@ -1,7 +1,8 @@
 """The production entry point: `uvicorn pergola.main:create_app --factory`."""
 
+import asyncio
 from collections.abc import AsyncIterator, Iterable
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
@@ -23,6 +24,8 @@ from pergola.mail import Mailer, SmtpMailer
 from pergola.middleware import register_middleware
 from pergola.routes import create_api
 from pergola.scheduler import Job, JobContext, run_scheduler
+
+DISPOSE_TIMEOUT_SECONDS = 1
 
 
 def create_app() -> FastAPI:
@@ -48,8 +51,11 @@ def build_app(
             run_scheduler(jobs, JobContext(session_factory, mailer)),
         ):
             yield
-        await engine.dispose()
-        await bulk_engine.dispose()
+        # A silent database never confirms that a connection is closed.
+        with suppress(TimeoutError):
+            async with asyncio.timeout(DISPOSE_TIMEOUT_SECONDS):
+                await engine.dispose()
+                await bulk_engine.dispose()
 
     app = create_api(lifespan=manage_lifespan)
     app.state.settings = settings

@@ -19,9 +19,9 @@ from datetime import datetime
 from fastapi import Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pergola.access import Caller
+from pergola.access import Caller, reload_caller
 from pergola.config import DatabaseSettings
-from pergola.database import create_engine
+from pergola.database import BULK_COMMAND_TIMEOUT_SECONDS, create_engine
 from pergola.error_handlers import create_error_response
 from pergola.errors import ApiError
 from pergola.imports.limits import create_sheet_size_error
@@ -80,11 +80,14 @@ def execute_job(job: ImportJob) -> Response:
 
 
 async def import_in_transaction(table: Table, job: ImportJob) -> ImportReport:
-    engine = create_engine(job.settings)
+    engine = create_engine(job.settings, command_timeout=BULK_COMMAND_TIMEOUT_SECONDS)
     try:
         async with AsyncSession(engine) as session, session.begin():
+            # Access or the currency may have changed while the job was queued.
+            caller = await reload_caller(session, job.caller, is_exclusive=False)
+            caller.require_owner()
             return await import_table(
-                session, table, options=job.options, caller=job.caller, now=job.now
+                session, table, options=job.options, caller=caller, now=job.now
             )
     finally:
         await engine.dispose()

@@ -1,8 +1,10 @@
 """Faults of a server that this module starts, which reaches its database through a proxy."""
 
+import asyncio
 import os
 import re
 import signal
+from uuid import UUID
 
 import pytest
 from sqlalchemy import func, select, text
@@ -10,14 +12,16 @@ from sqlalchemy import func, select, text
 from dev.databases import create_temporary_database
 from pergola.bookings.models import Booking, BookingEvent
 from pergola.events.listener import APPLICATION_NAME
+from pergola.inventory.locks import lock_properties
 from pergola.inventory.models import PropertyDailyTotal, UnitNight
 from tests.database_proxy import run_database_proxy
 from tests.event_streams import RESYNC, open_event_stream
 from tests.factories import create_booking, create_unit, read_json
 from tests.live_server import run_live_server
-from tests.polling import wait_until
+from tests.polling import wait_until, wait_until_blocked
+from tests.reliability.api_requests import build_request, send_request
 from tests.reliability.booking_writers import CONNECTION_FAILURE, NIGHT_COUNT, run_booking_writers
-from tests.reliability.records import build_stay
+from tests.reliability.records import build_stay, list_items
 from tests.reliability.run_size import SCALE
 from tests.sign_in import SignInFlow
 
@@ -123,6 +127,19 @@ async def test_terminated_backends_lose_no_write(session, owner, hotel, units):
 
     assert writers.failure_counts.keys() <= {503}
     await assert_bookings_are_complete(session, hotel, writers.acknowledged_ids)
+
+
+async def test_interrupted_import_is_a_503_and_saves_nothing(app, session, owner, unit):
+    await lock_properties(session, [UUID(unit["property_id"])])
+    request = build_request("POST /imports", {"unit_id": unit["id"]})
+    import_task = asyncio.create_task(send_request(owner, "POST /imports", request))
+    await wait_until_blocked(app)
+
+    await session.execute(TERMINATE_OTHER_BACKENDS)
+    status, _ = await import_task
+
+    assert status == 503
+    assert await list_items(owner, "/bookings") == []
 
 
 async def test_open_stream_outlasts_a_database_outage(live_server, proxy, owner, unit):

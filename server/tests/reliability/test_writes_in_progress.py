@@ -5,11 +5,16 @@ from uuid import UUID
 
 import pytest
 
+from pergola.access import load_caller
+from pergola.dates import get_now
+from pergola.imports.schemas import ImportOptions
+from pergola.imports.worker import ImportJob, run_import
 from pergola.inventory.locks import lock_properties
 from pergola.members.models import Member, MemberRole, MemberStatus
 from pergola.orgs.locks import lock_org
 from tests.factories import build_booking, create_booking
 from tests.polling import wait_until_blocked
+from tests.reliability.api_requests import IMPORT_FILE
 from tests.reliability.records import build_stay
 
 
@@ -69,3 +74,18 @@ async def test_org_change_that_waited_for_a_demotion_is_a_403(app, session, owne
     await session.commit()
 
     assert (await change_task).status_code == 403
+
+
+async def test_import_that_was_queued_before_a_demotion_is_a_403(app, session, owner):
+    caller = await load_caller(session, user_subject=owner.user.subject, org_id=owner.member.org_id)
+    job = ImportJob(
+        content=IMPORT_FILE.encode(),
+        options=ImportOptions(),
+        caller=caller,
+        now=get_now(),
+        settings=app.state.settings,
+    )
+    (await session.get(Member, owner.member.id)).role = MemberRole.STAFF
+    await session.commit()
+
+    assert (await run_import(job)).status_code == 403
