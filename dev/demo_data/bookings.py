@@ -9,8 +9,8 @@ from dev.demo_data.featured_stays import FEATURED_STAYS, FeaturedStay
 from dev.demo_data.generator import BookingGenerator, UnitProfile
 from dev.demo_data.guests import build_email
 from pergola.bookings.models import BookingStatus
+from pergola.bookings.writes.bulk_insert import NewBooking
 from pergola.dates import DateRange, merge_ranges
-from pergola.imports.bulk_insert import NewBooking
 
 
 def get_demo_range(today: date) -> DateRange:

@@ -9,8 +9,8 @@ from uuid import UUID
 
 from dev.demo_data.guests import list_guests
 from pergola.bookings.models import BookingStatus, CancellationReason, Channel
+from pergola.bookings.writes.bulk_insert import NewBooking
 from pergola.dates import ONE_DAY, DateRange
-from pergola.imports.bulk_insert import NewBooking
 
 # January to December.
 MONTHLY_OCCUPANCY = (0.62, 0.6, 0.66, 0.74, 0.8, 0.88, 0.94, 0.96, 0.88, 0.76, 0.6, 0.66)

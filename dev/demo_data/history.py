@@ -10,8 +10,8 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.bookings.models import Booking, BookingEvent, BookingEventType, BookingStatus
+from pergola.bookings.writes.bulk_insert import NewBooking, insert_rows
 from pergola.database import match_any
-from pergola.imports.bulk_insert import NewBooking, insert_rows
 
 CREATED_AS_PENDING_PROBABILITY = 0.35
 

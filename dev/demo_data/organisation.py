@@ -17,8 +17,8 @@ from pergola.access import Caller, load_caller
 from pergola.auth.models import User
 from pergola.blocks.schemas import BlockCreate
 from pergola.blocks.service import create_blocks
+from pergola.bookings.writes.bulk_insert import NewBooking, insert_bookings
 from pergola.dates import get_now
-from pergola.imports.bulk_insert import NewBooking, insert_bookings
 from pergola.members.models import Member, MemberRole, MemberStatus
 from pergola.orgs.models import Organisation
 from pergola.properties.schemas import NewUnit, PropertyCreate

@@ -9,7 +9,6 @@ from pergola.access import Caller
 from pergola.blocks.models import Block
 from pergola.blocks.nights import list_block_nights
 from pergola.blocks.schemas import BlockCreate, BlockUpdate
-from pergola.bookings.units import load_requested_unit
 from pergola.errors import ConflictError, NotFoundError
 from pergola.events.publisher import Change, publish_change
 from pergola.idempotency import insert_once
@@ -18,6 +17,7 @@ from pergola.inventory.date_ranges import parse_date_range
 from pergola.inventory.locks import lock_properties, lock_record
 from pergola.inventory.models import UnitNight
 from pergola.inventory.nights import replace_nights
+from pergola.inventory.units import load_requested_unit
 from pergola.properties.models import Property, Unit
 
 MAX_BLOCK_NIGHTS = 366

@@ -5,8 +5,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from pergola.bookings.actions import BookingAction
 from pergola.bookings.models import BookingEventType, BookingStatus, CancellationReason, Channel
+from pergola.bookings.rules.actions import BookingAction
 from pergola.members.models import MemberRole
 from pergola.schemas import FormattedAmount, ResponseModel
 

@@ -5,10 +5,10 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from pergola.access import CallerDependency, ScopeParameter
-from pergola.bookings import creation, editing, moves, status_changes
-from pergola.bookings.detail import load_booking_detail
-from pergola.bookings.feed import load_feed_page
-from pergola.bookings.front_desk import load_front_desk
+from pergola.bookings.reads.detail import load_booking_detail
+from pergola.bookings.reads.feed import load_feed_page
+from pergola.bookings.reads.front_desk import load_front_desk
+from pergola.bookings.reads.search import suggest_guests
 from pergola.bookings.responses import BookingDetail, FeedPage, FrontDesk, Guest
 from pergola.bookings.schemas import (
     BookingCreate,
@@ -18,7 +18,7 @@ from pergola.bookings.schemas import (
     TransitionRequest,
     UndoRequest,
 )
-from pergola.bookings.search import suggest_guests
+from pergola.bookings.writes import creation, editing, moves, status_changes
 from pergola.database import SessionDependency
 from pergola.schemas import ItemList, SingleLineText
 

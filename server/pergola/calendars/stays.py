@@ -7,9 +7,9 @@ from sqlalchemy import Row, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pergola.bookings.actions import is_overdue
 from pergola.bookings.models import Booking, BookingMove
-from pergola.bookings.nights import Move, Segment, derive_segments
+from pergola.bookings.rules.actions import is_overdue
+from pergola.bookings.rules.nights import Move, Segment, derive_segments
 from pergola.calendars.schemas import CalendarStay
 from pergola.dates import DateRange
 from pergola.inventory.models import UnitNight

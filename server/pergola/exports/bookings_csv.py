@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller
 from pergola.bookings.models import Booking, BookingMove, BookingStatus
-from pergola.bookings.nights import Move, Segment, derive_segments
+from pergola.bookings.rules.nights import Move, Segment, derive_segments
 from pergola.database import match_any
 from pergola.dates import DateRange
 from pergola.exports.csv_format import encode_header, encode_rows

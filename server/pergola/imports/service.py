@@ -9,20 +9,20 @@ from uuid import uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller
+from pergola.bookings.writes.bulk_insert import NewBooking, insert_bookings
 from pergola.events.publisher import Change, publish_change
-from pergola.imports.bulk_insert import NewBooking, insert_bookings
-from pergola.imports.dialects import detect_dialect
-from pergola.imports.headers import list_missing_columns, resolve_columns
-from pergola.imports.matching import SEGMENT_REFERENCE_PATTERN
-from pergola.imports.outcomes import AcceptedRow, Outcomes
-from pergola.imports.planning import parse_records, plan_rows
-from pergola.imports.records import extract_records
-from pergola.imports.reports import build_column_report, build_report
+from pergola.imports.files.headers import list_missing_columns, resolve_columns
+from pergola.imports.files.records import extract_records
+from pergola.imports.files.tables import Table
+from pergola.imports.parsing.dialects import detect_dialect
+from pergola.imports.parsing.rows import BookingValues
+from pergola.imports.planning.matching import SEGMENT_REFERENCE_PATTERN
+from pergola.imports.planning.outcomes import AcceptedRow, Outcomes
+from pergola.imports.planning.plan import parse_records, plan_rows
+from pergola.imports.planning.units import load_unit_directory, load_units
+from pergola.imports.reporting.reports import build_column_report, build_report
 from pergola.imports.responses import ImportReport
-from pergola.imports.rows import BookingValues
 from pergola.imports.schemas import ImportOptions
-from pergola.imports.tables import Table
-from pergola.imports.units import load_unit_directory, load_units
 from pergola.inventory.locks import lock_properties
 
 COPIED_FIELD_NAMES = {field.name for field in fields(BookingValues)} - {

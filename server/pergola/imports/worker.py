@@ -24,12 +24,12 @@ from pergola.config import DatabaseSettings
 from pergola.database import BULK_COMMAND_TIMEOUT_SECONDS, create_engine
 from pergola.error_handlers import create_error_response
 from pergola.errors import ApiError
+from pergola.imports.files.sheets import is_workbook
+from pergola.imports.files.tables import Table, read_table
 from pergola.imports.limits import create_sheet_size_error
 from pergola.imports.responses import ImportReport
 from pergola.imports.schemas import ImportOptions
 from pergola.imports.service import import_table
-from pergola.imports.sheets import is_workbook
-from pergola.imports.tables import Table, read_table
 
 MAX_CONCURRENT_IMPORT_COUNT = 2
 MAX_READER_MEMORY_BYTES = 400 * 1024 * 1024

@@ -14,7 +14,7 @@ from pergola.members.service import (
     publish_member_change,
 )
 from pergola.orgs.locks import lock_org
-from pergola.orgs.schemas import OrgRead
+from pergola.orgs.schemas import OrgResponse
 from pergola.orgs.service import delete_org, list_memberships
 
 
@@ -23,9 +23,9 @@ async def plan_deletion(session: AsyncSession, *, user: User) -> DeletionPlan:
     for member, org in await list_memberships(session, user_subject=user.subject):
         is_colleague = (Member.org_id == org.id) & (Member.id != member.id)
         if not await has_member(session, is_colleague, IS_ACTIVE):
-            plan.orgs_to_delete.append(OrgRead.model_validate(org))
+            plan.orgs_to_delete.append(OrgResponse.model_validate(org))
         elif not await has_member(session, is_colleague, IS_ACTIVE_OWNER):
-            plan.orgs_needing_owner.append(OrgRead.model_validate(org))
+            plan.orgs_needing_owner.append(OrgResponse.model_validate(org))
     return plan
 
 

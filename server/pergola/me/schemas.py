@@ -4,13 +4,13 @@ from pydantic import Field
 
 from pergola.members.models import MemberRole
 from pergola.members.schemas import PropertyIds
-from pergola.orgs.schemas import OrgRead
+from pergola.orgs.schemas import OrgResponse
 from pergola.schemas import RequestModel, ResponseModel, SingleLineText, create_omittable_field
 
 
 class Membership(ResponseModel):
     id: UUID
-    org: OrgRead
+    org: OrgResponse
     role: MemberRole
     property_ids: PropertyIds
     monthly_statement: bool
@@ -28,10 +28,10 @@ class ProfileUpdate(RequestModel):
 
 
 class DeletionPlan(ResponseModel):
-    orgs_needing_owner: list[OrgRead] = Field(
+    orgs_needing_owner: list[OrgResponse] = Field(
         description="Have other members but no other owner, which prevents the deletion."
     )
-    orgs_to_delete: list[OrgRead] = Field(
+    orgs_to_delete: list[OrgResponse] = Field(
         description="Have no other active member, and are deleted with the account."
     )
 

@@ -3,7 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pergola.auth.models import User
 from pergola.me.schemas import Membership, Profile, ProfileUpdate
 from pergola.members.service import publish_member_change
-from pergola.orgs.schemas import OrgRead
+from pergola.orgs.schemas import OrgResponse
 from pergola.orgs.service import list_memberships
 
 
@@ -11,7 +11,7 @@ async def read_profile(session: AsyncSession, *, user: User) -> Profile:
     memberships = [
         Membership(
             id=member.id,
-            org=OrgRead.model_validate(org),
+            org=OrgResponse.model_validate(org),
             role=member.role,
             property_ids=member.property_ids,
             monthly_statement=member.next_statement_month is not None,

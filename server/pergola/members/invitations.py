@@ -13,7 +13,7 @@ from pergola.errors import ConflictError
 from pergola.mail import Mailer, render_email
 from pergola.members import service
 from pergola.members.models import Member, MemberRole, MemberStatus
-from pergola.members.schemas import MemberCreate, MemberRead
+from pergola.members.schemas import MemberCreate, MemberResponse
 from pergola.orgs.locks import lock_org
 from pergola.orgs.models import Organisation
 from pergola.rate_limits.service import RateLimit, consume_rate_limit, refund_when_unavailable
@@ -79,7 +79,7 @@ async def invite_member(
     caller: Caller,
     mailer: Mailer,
     body: MemberCreate,
-) -> MemberRead:
+) -> MemberResponse:
     property_ids = service.resolve_assignments(caller, body.role, body.property_ids)
     await find_former_member(session, org_id=caller.org_id, email=body.email)
     await send_invitation(

@@ -7,14 +7,16 @@ from pergola.access import ExclusiveOwnerDependency, OwnerDependency
 from pergola.database import SessionDependency, SessionFactoryDependency
 from pergola.mail import MailerDependency
 from pergola.members import invitations, service
-from pergola.members.schemas import MemberCreate, MemberRead, MemberUpdate
+from pergola.members.schemas import MemberCreate, MemberResponse, MemberUpdate
 from pergola.schemas import ItemList
 
 router = APIRouter(prefix="/members", tags=["members"])
 
 
 @router.get("")
-async def list_members(session: SessionDependency, owner: OwnerDependency) -> ItemList[MemberRead]:
+async def list_members(
+    session: SessionDependency, owner: OwnerDependency
+) -> ItemList[MemberResponse]:
     return ItemList(items=await service.list_members(session, caller=owner))
 
 
@@ -25,7 +27,7 @@ async def invite_member(
     session_factory: SessionFactoryDependency,
     owner: OwnerDependency,
     mailer: MailerDependency,
-) -> MemberRead:
+) -> MemberResponse:
     return await invitations.invite_member(
         session, session_factory, caller=owner, mailer=mailer, body=body
     )
@@ -47,7 +49,7 @@ async def resend_invitation(
 @router.patch("/{member_id}")
 async def update_member(
     member_id: UUID, body: MemberUpdate, session: SessionDependency, owner: ExclusiveOwnerDependency
-) -> MemberRead:
+) -> MemberResponse:
     return await service.update_member(session, caller=owner, member_id=member_id, body=body)
 
 

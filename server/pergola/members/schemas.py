@@ -28,7 +28,7 @@ class MemberUpdate(RequestModel):
     property_ids: PropertyIds = create_omittable_field()
 
 
-class MemberRead(ResponseModel):
+class MemberResponse(ResponseModel):
     id: UUID
     email: str
     name: str = Field(description="Empty until the member has accepted and entered a name.")

@@ -11,7 +11,7 @@ from pergola.auth.models import User
 from pergola.errors import ConflictError, NotFoundError
 from pergola.events.publisher import Change, publish_change
 from pergola.members.models import Member, MemberRole, MemberStatus
-from pergola.members.schemas import MemberRead, MemberUpdate
+from pergola.members.schemas import MemberResponse, MemberUpdate
 
 IS_ACTIVE = Member.status == MemberStatus.ACTIVE
 IS_ACTIVE_OWNER = and_(IS_ACTIVE, Member.role == MemberRole.OWNER)
@@ -23,7 +23,7 @@ async def publish_member_change(session: AsyncSession, member: Member) -> None:
 
 async def list_members(
     session: AsyncSession, *, caller: Caller, member_id: UUID | None = None
-) -> list[MemberRead]:
+) -> list[MemberResponse]:
     query = (
         select(Member, User.name)
         .outerjoin(User, and_(User.subject == Member.user_subject, IS_ACTIVE))
@@ -32,7 +32,7 @@ async def list_members(
     )
     rows = await session.execute(query.where(Member.id == member_id) if member_id else query)
     return [
-        MemberRead(
+        MemberResponse(
             id=member.id,
             email=member.email,
             name=name or "",
@@ -44,7 +44,7 @@ async def list_members(
     ]
 
 
-async def read_member(session: AsyncSession, *, caller: Caller, member_id: UUID) -> MemberRead:
+async def read_member(session: AsyncSession, *, caller: Caller, member_id: UUID) -> MemberResponse:
     [member] = await list_members(session, caller=caller, member_id=member_id)
     return member
 
@@ -76,7 +76,7 @@ def resolve_assignments(
 
 async def update_member(
     session: AsyncSession, *, caller: Caller, member_id: UUID, body: MemberUpdate
-) -> MemberRead:
+) -> MemberResponse:
     member = await load_member(session, caller=caller, member_id=member_id)
     changes = body.model_dump(exclude_unset=True)
     current_property_ids = caller.org_property_ids.intersection(member.property_ids)

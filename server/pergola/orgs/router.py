@@ -9,30 +9,32 @@ from pergola.auth.users import UserDependency
 from pergola.database import SessionDependency
 from pergola.members import service as members
 from pergola.orgs import service
-from pergola.orgs.schemas import OrgCreate, OrgRead, OrgUpdate
+from pergola.orgs.schemas import OrgCreate, OrgResponse, OrgUpdate
 from pergola.schemas import ItemList
 
 router = APIRouter(prefix="/orgs", tags=["orgs"])
 
 
 @router.get("")
-async def list_orgs(session: SessionDependency, user: UserDependency) -> ItemList[OrgRead]:
+async def list_orgs(session: SessionDependency, user: UserDependency) -> ItemList[OrgResponse]:
     memberships = await service.list_memberships(session, user_subject=user.subject)
-    return ItemList(items=[OrgRead.model_validate(org) for _, org in memberships])
+    return ItemList(items=[OrgResponse.model_validate(org) for _, org in memberships])
 
 
 @router.post("", status_code=HTTPStatus.CREATED)
-async def create_org(body: OrgCreate, session: SessionDependency, user: UserDependency) -> OrgRead:
-    return OrgRead.model_validate(await service.create_org(session, user=user, body=body))
+async def create_org(
+    body: OrgCreate, session: SessionDependency, user: UserDependency
+) -> OrgResponse:
+    return OrgResponse.model_validate(await service.create_org(session, user=user, body=body))
 
 
 @router.patch("/{org_id}")
 async def update_org(
     org_id: UUID, body: OrgUpdate, session: SessionDependency, user_subject: UserSubject
-) -> OrgRead:
+) -> OrgResponse:
     caller = await load_caller(session, user_subject=user_subject, org_id=org_id)
     await lock_as_owner(session, caller)
-    return OrgRead.model_validate(await service.update_org(session, org_id=org_id, body=body))
+    return OrgResponse.model_validate(await service.update_org(session, org_id=org_id, body=body))
 
 
 @router.post("/{org_id}/leave", status_code=HTTPStatus.NO_CONTENT)

@@ -45,7 +45,7 @@ class OrgUpdate(RequestModel):
     timezone: TimezoneName = create_omittable_field()
 
 
-class OrgRead(ResponseModel):
+class OrgResponse(ResponseModel):
     id: UUID
     name: str
     currency: str

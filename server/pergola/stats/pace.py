@@ -23,7 +23,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller
 from pergola.bookings.models import Booking
-from pergola.bookings.validation import MAX_NIGHT_COUNT
+from pergola.bookings.rules.validation import MAX_NIGHT_COUNT
 from pergola.dates import DateRange
 from pergola.inventory.models import UnitServicePeriod
 from pergola.money import format_amount

@@ -2,8 +2,8 @@ from datetime import date
 
 import pytest
 
-from pergola.bookings.actions import list_allowed_actions
 from pergola.bookings.models import BookingStatus
+from pergola.bookings.rules.actions import list_allowed_actions
 
 TODAY = date(2027, 3, 10)
 TOMORROW = date(2027, 3, 11)

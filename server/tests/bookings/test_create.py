@@ -5,7 +5,7 @@ from uuid import uuid4
 
 import pytest
 
-from pergola.bookings import references
+from pergola.bookings.writes import references
 from tests.bookings.api_calls import (
     build_dates,
     get_revenue_by_day,

@@ -11,7 +11,7 @@ from dev.demo_data.featured_stays import FEATURED_STAYS
 from dev.demo_data.generator import BookingGenerator, UnitProfile
 from dev.demo_data.guests import list_guests
 from dev.demo_data.portfolio import DEMO_PROPERTIES
-from pergola.bookings.nights import derive_nights
+from pergola.bookings.rules.nights import derive_nights
 
 TODAY = date(2027, 3, 10)
 UNITS = {

@@ -1,6 +1,6 @@
 import pytest
 
-from pergola.imports.number_formats import infer_decimal_separator, parse_amount
+from pergola.imports.formats.numbers import infer_decimal_separator, parse_amount
 from tests.factories import create_property, create_unit
 from tests.imports.uploads import build_row, import_rows, list_errors, list_notices
 

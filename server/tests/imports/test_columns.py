@@ -1,6 +1,6 @@
 import pytest
 
-from pergola.imports.headers import detect_columns
+from pergola.imports.files.headers import detect_columns
 from tests.factories import read_json
 from tests.imports.uploads import (
     build_csv,

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from pergola.imports.date_formats import parse_date
+from pergola.imports.formats.dates import parse_date
 from tests.imports.uploads import build_row, import_rows, list_notices
 
 

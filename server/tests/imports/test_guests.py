@@ -1,6 +1,6 @@
 import pytest
 
-from pergola.imports.phones import are_international, clean_phone, parse_phone
+from pergola.imports.formats.phones import are_international, clean_phone, parse_phone
 from tests.imports.uploads import build_row, get_only_booking, import_rows, list_notices
 
 

@@ -4,8 +4,8 @@ import zipfile
 import openpyxl
 import pytest
 
+from pergola.imports.files.tables import read_table
 from pergola.imports.limits import MAX_FILE_BYTES, MAX_ROW_COUNT, MAX_WORKBOOK_MARKUP_BYTES
-from pergola.imports.tables import read_table
 from tests.factories import read_json
 from tests.imports.uploads import (
     build_csv,

@@ -1,6 +1,6 @@
 import pytest
 
-from pergola.imports.statuses import parse_status
+from pergola.imports.formats.statuses import parse_status
 from tests.factories import create_booking, transition_booking
 from tests.imports.uploads import build_row, get_only_booking, import_rows, list_notices
 

@@ -4,7 +4,7 @@ import openpyxl
 import pytest
 
 from pergola.errors import FieldError
-from pergola.imports.tables import read_table
+from pergola.imports.files.tables import read_table
 from tests.imports.uploads import build_workbook, save_workbook
 
 HEADERS = ["Guest", "Arrival", "Departure", "Total"]

@@ -16,7 +16,7 @@ export function useMembership() {
   return useSelector(selectMembership);
 }
 
-/** @returns {Schemas['OrgRead']} */
+/** @returns {Schemas['OrgResponse']} */
 export function useOrganisation() {
   return useMembership().org;
 }

@@ -34,7 +34,7 @@ export const {
   useRevokeMemberMutation,
 } = teamApi;
 
-/** @returns {{ currentData?: import('../../api/baseApi').Schemas['MemberRead'][] }} */
+/** @returns {{ currentData?: import('../../api/baseApi').Schemas['MemberResponse'][] }} */
 export function useMembersQuery() {
   return useOfflineCache('members', teamApi.useListMembersQuery());
 }

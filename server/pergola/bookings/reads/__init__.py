@@ -1,0 +1,1 @@
+"""Queries behind the booking routes, and the responses that they build."""

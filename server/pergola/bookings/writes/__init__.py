@@ -1,0 +1,1 @@
+"""Changes to bookings: lock the property, check the rules, save, then replace the nights."""

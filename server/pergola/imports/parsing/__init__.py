@@ -1,0 +1,1 @@
+"""Step 2: from records to validated booking values."""

@@ -1,0 +1,1 @@
+"""Step 4: describes the outcome, and the questions that are still open."""
