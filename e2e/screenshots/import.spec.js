@@ -111,4 +111,23 @@ test('a repeated file with a long name and a large amount', async ({ owner, uplo
   await captureStep(page, 'Nothing to add', 'review-empty');
   await pressButton(page, /1 booking has changed/);
   await captureScreen(page, 'import-changed');
+  await pressButton(page, 'Back');
+  await pressButton(page, /1 duplicate/);
+  await captureScreen(page, 'import-duplicates');
+});
+
+test('an ambiguous amount and an interrupted import', async ({ owner, uploadFile }) => {
+  await owner.request('PATCH', `/orgs/${owner.organisation.id}`, { currency: 'KWD' });
+  await owner.addProperty();
+  const page = await uploadFile([HEADER, 'Amelia Hart,Garden,2040-03-04,2040-03-07,2,1.250']);
+  await page.getByRole('radio', { name: /A comma/ }).click();
+  await captureScreen(page, 'import-separator');
+  await pressButton(page, 'Continue');
+  await expect(getHeading(page, '1 booking')).toBeVisible();
+  const request = new Promise((resolve) => page.route(IMPORTS_URL, resolve));
+  await submitImport(page);
+  await captureScreen(page, 'import-importing');
+  await (await request).abort();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'import-interrupted');
 });
