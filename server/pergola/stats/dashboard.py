@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
@@ -11,7 +12,6 @@ from pergola.dates import DateRange
 from pergola.inventory.models import UnitNight
 from pergola.stats.metrics import (
     DailyTotals,
-    Totals,
     build_range_metrics,
     compare_with_previous_year,
     format_metrics,
@@ -41,14 +41,34 @@ COMPLETED_REVENUE_QUERY = select(func.coalesce(func.sum(UnitNight.room_revenue),
 async def load_stats(
     session: AsyncSession, *, caller: Caller, property_ids: Sequence[UUID], period: Period
 ) -> Stats:
+    today = caller.today
+    dates = get_period_range(period, today)
+    previous_year_dates = get_previous_year_range(get_elapsed_range(dates, today))
+    daily_totals = await load_daily_totals(
+        session, property_ids, dates, get_month_to_date(today), previous_year_dates
+    )
+    result = await execute_query(
+        session, COMPLETED_REVENUE_QUERY, property_ids, get_day_range(today)
+    )
+    return build_stats(
+        daily_totals, completed_revenue=result.scalar_one(), caller=caller, period=period
+    )
+
+
+def get_month_to_date(today: date) -> DateRange:
+    return get_elapsed_range(get_month_range(today), today)
+
+
+def build_stats(
+    daily_totals: DailyTotals, *, completed_revenue: Decimal, caller: Caller, period: Period
+) -> Stats:
+    """`completed_revenue` is tonight's revenue of guests who have left, which does not accrue."""
     today, precision = caller.today, caller.currency_precision
     dates = get_period_range(period, today)
     elapsed_dates = get_elapsed_range(dates, today)
-    month_to_date = get_elapsed_range(get_month_range(today), today)
-    daily_totals = await load_daily_totals(
-        session, property_ids, dates, month_to_date, get_previous_year_range(elapsed_dates)
-    )
-    tonight = await load_accrued_totals(session, property_ids, daily_totals, get_day_range(today))
+    month_to_date = get_month_to_date(today)
+    tonight = sum_range(daily_totals, get_day_range(today))
+    tonight = tonight._replace(room_revenue=tonight.room_revenue - completed_revenue)
 
     is_weekly = period == Period.THIS_YEAR
     intervals = split_into_weeks(dates) if is_weekly else split_into_days(dates)
@@ -64,15 +84,6 @@ async def load_stats(
         trend=[build_trend_point(daily_totals, interval, precision) for interval in intervals],
         **dict(compare_with_previous_year(daily_totals, elapsed_dates, precision)),
     )
-
-
-async def load_accrued_totals(
-    session: AsyncSession, property_ids: Sequence[UUID], daily_totals: DailyTotals, dates: DateRange
-) -> Totals:
-    """Return the totals of `dates` without the revenue of guests who have checked out."""
-    totals = sum_range(daily_totals, dates)
-    result = await execute_query(session, COMPLETED_REVENUE_QUERY, property_ids, dates)
-    return totals._replace(room_revenue=totals.room_revenue - result.scalar_one())
 
 
 def build_trend_point(daily_totals: DailyTotals, dates: DateRange, precision: int) -> TrendPoint:

@@ -28,9 +28,14 @@ from pergola.stats.totals import load_daily_totals
 async def load_daily_revenue(
     session: AsyncSession, *, caller: Caller, property_ids: Sequence[UUID], month: date
 ) -> DailyRevenue:
-    precision = caller.currency_precision
     dates = get_month_range(month)
-    daily_totals = await load_daily_totals(session, property_ids, dates)
+    return build_daily_revenue(await load_daily_totals(session, property_ids, dates), dates, caller)
+
+
+def build_daily_revenue(
+    daily_totals: DailyTotals, dates: DateRange, caller: Caller
+) -> DailyRevenue:
+    precision = caller.currency_precision
     return DailyRevenue(
         today=caller.today,
         currency=caller.currency,
@@ -47,12 +52,18 @@ async def load_monthly_revenue(
 ) -> MonthlyRevenue:
     dates = get_year_range(year)
     daily_totals = await load_daily_totals(session, property_ids, dates)
+    return build_monthly_revenue(daily_totals, dates, caller)
+
+
+def build_monthly_revenue(
+    daily_totals: DailyTotals, dates: DateRange, caller: Caller
+) -> MonthlyRevenue:
     return MonthlyRevenue(
         today=caller.today,
         currency=caller.currency,
         months=[
             build_month_metrics(daily_totals, month, caller.currency_precision)
-            for month in list_months(year)
+            for month in list_months(dates.start.year)
         ],
         total=build_revenue_total(daily_totals, dates, caller),
     )
