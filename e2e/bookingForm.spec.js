@@ -114,7 +114,7 @@ test('"Book another unit" saves the same guest and dates', async ({ owner, addSt
 });
 
 test('a walk-in at 01:00 is booked for last night', async ({ owner, property, openDevice }) => {
-  const beforeLoad = (page) => page.clock.setSystemTime(`${owner.getDate(0)}T01:00Z`);
+  const beforeLoad = (page) => page.clock.setSystemTime(owner.getInstant('01:00'));
   const page = await openNewBookingForm(await openDevice(owner, { beforeLoad }));
   await getButton(page, 'Use last night').click();
   await chooseOption(page, 'Unit', 'Garden');

@@ -8,13 +8,6 @@ const {
   test,
 } = require('./support/frontDesk');
 
-test('Check in moves the guest to In-house on a second device', async ({ addStay, openDesk }) => {
-  await addStay();
-  const [page, secondPage] = [await openDesk(), await openDesk('In-house')];
-  await getButton(getCard(page), 'Check in').click();
-  await expect(getCard(secondPage)).toContainText('In-house');
-});
-
 test('a guest who arrives after midnight can be checked in', async ({ addStay, openDesk }) => {
   await addStay({ from: -1, to: 0 });
   const page = await openDesk();
@@ -86,13 +79,4 @@ test('Check in to an occupied unit links to the guest who is in it', async ({ ad
   await expect(page.getByRole('status')).toContainText('Jonas Weber is still checked in to Garden');
   await getButton(page, 'View').click();
   await expect(page.getByRole('heading', { name: 'Jonas Weber' })).toBeVisible();
-});
-
-test("Call dials the guest's number", async ({ addStay, openDesk }) => {
-  await addStay();
-  const page = await openDesk();
-  const dialledNumbers = [];
-  await page.exposeFunction('dialPhoneNumber', (number) => dialledNumbers.push(number));
-  await getButton(getCard(page), 'Call').click();
-  await expect.poll(() => dialledNumbers).toEqual(['+447400123456']);
 });

@@ -32,7 +32,7 @@ test('an owner changes the currency before the first booking', async ({ openDevi
   await openSetting(page, 'Organisation');
   await selectOption(page, 'Currency', 'Japanese Yen');
   await getButton(page, 'Save').click();
-  await expect(getRow(page, 'JPY · Europe/Lisbon')).toBeVisible();
+  await expect(getRow(page, `JPY · ${owner.organisation.timezone}`)).toBeVisible();
 });
 
 test('a booking made while the app is open locks the currency', async ({ openDevice, owner }) => {

@@ -1,6 +1,8 @@
 const { createHash, randomUUID } = require('node:crypto');
+const moment = require('moment-timezone');
 
 const { API_URL, PREVIEW_URL } = require('./addresses');
+const { getDaytimeTimezone } = require('./timezones');
 
 const SIGN_IN_CODE = '123456';
 
@@ -55,8 +57,13 @@ class Account {
     return date.toISOString().slice(0, 10);
   }
 
+  /** The instant at which the organisation's clock shows `time` (HH:mm) today. */
+  getInstant(time) {
+    return moment.tz(`${this.getDate()} ${time}`, this.organisation.timezone).toDate();
+  }
+
   async addOrganisation(values) {
-    const defaults = { name: 'Costa Stays', currency: 'EUR', timezone: 'Europe/Lisbon' };
+    const defaults = { name: 'Costa Stays', currency: 'EUR', timezone: getDaytimeTimezone() };
     this.organisation = await this.request('POST', '/orgs', { ...defaults, ...values });
     return this.organisation;
   }

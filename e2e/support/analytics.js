@@ -1,4 +1,5 @@
 const { readFile } = require('node:fs/promises');
+const { expect } = require('@playwright/test');
 
 const { Account } = require('./account');
 const { API_URL } = require('./addresses');
@@ -50,6 +51,31 @@ function addNextMonthStay(account, unit, { firstDay = 1, nightCount = 3, ...valu
   return account.addBooking(unit, { check_in: checkIn, check_out: checkOut, ...values });
 }
 
+function expectTonightRevenue(page, amount) {
+  return expect(getTonightCard(page).getByText(amount, { exact: true })).toBeVisible();
+}
+
+function expectOccupancy(page, percent) {
+  return expect(page.getByRole('img', { name: `Occupancy tonight, ${percent}` })).toBeVisible();
+}
+
+function getDayRows(page) {
+  return page.getByRole('button', { name: /^\w{3} \d+ \w{3} / });
+}
+
+async function openNextMonth(page) {
+  await openRevenueHistory(page);
+  await page.getByRole('button', { name: 'Next month' }).click();
+}
+
+function getNextMonthRow(page, owner) {
+  const name = new Date(getMonthDate(owner, 1, 1)).toLocaleDateString('en', {
+    month: 'long',
+    timeZone: 'UTC',
+  });
+  return page.getByRole('button', { name: new RegExp(`^${name}`) });
+}
+
 /** Resolves with the owner of a new organisation and the units of its only property. */
 async function createOwnerWithUnits(organisationValues) {
   const owner = await Account.signIn();
@@ -76,11 +102,16 @@ module.exports = {
   addFirstNight,
   addNextMonthStay,
   createOwnerWithUnits,
+  expectOccupancy,
+  expectTonightRevenue,
   failRequests,
+  getDayRows,
   getMetric,
   getMonthDate,
+  getNextMonthRow,
   getTonightCard,
   openExport,
+  openNextMonth,
   openPerformance,
   openRevenueHistory,
   readSharedFile,

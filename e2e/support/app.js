@@ -34,8 +34,16 @@ function reconnectServer(page) {
   return page.unroute(`${API_URL}/**`);
 }
 
+function getOfflineBanner(page) {
+  return page
+    .getByText(/^Offline — updated \d\d:\d\d/)
+    .filter({ visible: true })
+    .first();
+}
+
 module.exports = {
   disconnectServer,
+  getOfflineBanner,
   getScopeSwitcher,
   openTab,
   reconnectServer,

@@ -51,6 +51,13 @@ async function submitNumberedProperty(page, { name, lastNumber }) {
   await getButton(page, 'Save property').click();
 }
 
+/** Takes a user without an organisation to the Dashboard of a EUR property with "Room 1" and "Room 2". */
+async function onboardOwner(page) {
+  await submitOrganisation(page, { name: 'Costa Stays', currency: 'EUR' });
+  await getButton(page, 'Add property').click();
+  await submitNumberedProperty(page, { name: 'Casa do Farol', lastNumber: 2 });
+}
+
 /** Lets the next POST to `path` reach the server, and replaces its response with a 500. */
 function failNextResponse(page, path) {
   let hasFailed = false;
@@ -72,6 +79,7 @@ module.exports = {
   getButton,
   getRow,
   getTextField,
+  onboardOwner,
   openProperty,
   openSetting,
   openUnit,
