@@ -13,16 +13,22 @@ function expectTimeoutMessage(page) {
   return expect(getVisibleText(page, TIMEOUT_MESSAGE)).toBeVisible({ timeout: 30_000 });
 }
 
+/** Sets the switches as the save leaves the device, so that no background request meets them first. */
+function setSwitchesOnSave(page, setSwitches, switches) {
+  const handleRoute = (route) => setSwitches(switches).then(() => route.continue());
+  return page.route('**/bookings', handleRoute, { times: 1 });
+}
+
 test('a save that meets a 401 succeeds after a silent refresh', async ({ page, setSwitches }) => {
   await fillSampleBooking(page);
-  await setSwitches({ access_token_expired: true });
+  await setSwitchesOnSave(page, setSwitches, { access_token_expired: true });
   await saveBooking(page);
   await expect(page.getByRole('heading', { name: 'Sofia Almeida' })).toBeVisible();
 });
 
 test('after a refused refresh, signing in returns to the unsaved form', async ({ page, setSwitches }) => {
   await fillSampleBooking(page);
-  await setSwitches({ access_token_expired: true, refresh_token_expired: true });
+  await setSwitchesOnSave(page, setSwitches, { access_token_expired: true, refresh_token_expired: true });
   await pressSave(page);
   await expect(page.getByText('Your session has ended.')).toBeVisible();
   await signInThroughPopup(page, OWNER_EMAIL);
@@ -63,7 +69,7 @@ test('a form whose save met a 500 says so, and saves on the next attempt', async
 test('a slow load shows its skeleton, then times out', async ({ page, setSwitches }) => {
   await setSwitches({ read_delay_seconds: LONG_DELAY_SECONDS });
   await openRevenueHistory(page);
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
   await expectTimeoutMessage(page);
 });
 

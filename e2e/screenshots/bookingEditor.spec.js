@@ -75,7 +75,7 @@ test('long values and a concurrent edit', async ({ openDevice, owner }) => {
 
 test('walk-in after midnight', async ({ openDevice, owner }) => {
   await owner.addProperty();
-  const beforeLoad = (page) => page.clock.setSystemTime(`${owner.getDate(0)}T01:00Z`);
+  const beforeLoad = (page) => page.clock.setSystemTime(owner.getInstant('01:00'));
   const page = await openNewBookingForm(await openDevice(owner, { beforeLoad }));
   await expect(page.getByRole('button', { name: 'Use last night' })).toBeVisible();
   await captureScreen(page, 'booking-form-last-night');

@@ -56,7 +56,11 @@ const test = baseTest.extend({
   /** A device that has signed in to the stand-in, and shows the Dashboard with live updates on. */
   page: async ({ openDevice, standInUrl }, use) => {
     const page = await openDevice(null, { apiUrl: standInUrl });
+    let profileResponseCount = 0;
+    page.on('response', (response) => response.url().endsWith('/me') && profileResponseCount++);
     await signInThroughPopup(page, OWNER_EMAIL);
+    // The stream's first event refetches everything, which must not race a test's switches.
+    await expect.poll(() => profileResponseCount).toBeGreaterThan(1);
     await expect(page.getByText(/^Live · /)).toBeVisible();
     await use(page);
   },

@@ -11,12 +11,19 @@ import { SheetRow } from './SheetRow';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 12;
 
+/** An option whose value is the query comes first: "EUR" also matches the name of CHE, "WIR Euro". */
+function searchOptions(options, query) {
+  const isExactMatch = (option) => String(option.value).toLowerCase() === query.trim().toLowerCase();
+  const matches = options.filter((option) =>
+    matchesSearch(joinDetails([option.label, option.description]), query),
+  );
+  return [...matches.filter(isExactMatch), ...matches.filter((option) => !isExactMatch(option))];
+}
+
 function OptionList({ options, value, multiple, onSelect, searchable, emptyMessage }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const matchingOptions = query
-    ? options.filter((option) => matchesSearch(joinDetails([option.label, option.description]), query))
-    : options;
+  const matchingOptions = query ? searchOptions(options, query) : options;
 
   function renderOption({ item: option }) {
     return (
