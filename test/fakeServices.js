@@ -14,7 +14,11 @@ export function createFakeServices(overrides) {
   let networkListener;
   return {
     apiUrl: 'https://api.example.com',
-    browserSheet: { getRedirectUri: () => 'com.pergola.app://auth', open: jest.fn(async () => null) },
+    browserSheet: {
+      getRedirectUri: () => 'com.pergola.app://auth',
+      open: jest.fn(async () => null),
+      subscribeToLinks: jest.fn(),
+    },
     clipboard: { copy: jest.fn(async () => {}) },
     dialer: { dial: jest.fn(async () => {}) },
     files: { pickDocument: jest.fn(async () => null), shareTextFile: jest.fn(async () => {}) },

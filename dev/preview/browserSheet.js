@@ -20,4 +20,7 @@ export const browserSheet = {
         resolve(redirectUrl);
       }
     }),
+
+  // The popup reports its redirect to `open` alone.
+  subscribeToLinks: () => () => {},
 };

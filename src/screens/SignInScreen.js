@@ -1,28 +1,18 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { AppText, Button, Notice, SignInIllustration } from '../components';
 import { selectSessionStatus } from '../features/session/sessionSlice';
-import { signIn } from '../features/session/sessionThunks';
+import { useSignIn } from '../features/session/useSignIn';
 
 export function SignInScreen() {
   const { t } = useTranslation('session');
-  const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const hasExpired = useSelector(selectSessionStatus) === 'expired';
   const isNetworkConnected = useSelector((state) => state.connectivity.isNetworkConnected);
-  const [isSigningIn, setIsSigningIn] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
-
-  async function handleSignIn() {
-    setIsSigningIn(true);
-    setHasFailed(false);
-    await dispatch(signIn()).catch(() => setHasFailed(true));
-    setIsSigningIn(false);
-  }
+  const { startSignIn, isSigningIn, hasFailed } = useSignIn();
 
   return (
     <ScrollView className="bg-surface" contentContainerClassName="grow" bounces={false}>
@@ -43,7 +33,7 @@ export function SignInScreen() {
           label={t('signIn.action')}
           loading={isSigningIn}
           disabledReason={isNetworkConnected ? undefined : t('signIn.offline')}
-          onPress={handleSignIn}
+          onPress={startSignIn}
         />
         <AppText variant="caption" tone="mutedText" align="center">
           {t('signIn.note')}

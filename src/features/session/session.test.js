@@ -54,6 +54,50 @@ describe('sign-in', () => {
   });
 });
 
+describe('a redirect that arrives as a link', () => {
+  /** Opens the sheet, which ends without a result, and resolves with the page's redirect. */
+  async function startSignIn({ browserSheet }) {
+    await pressButton('Sign in with email');
+    const state = new URL(browserSheet.open.mock.lastCall[0]).searchParams.get('state');
+    return `com.pergola.app://auth?code=code-1&state=${state}`;
+  }
+
+  async function openLink({ browserSheet }, url) {
+    await act(() => browserSheet.subscribeToLinks.mock.lastCall[0](url));
+    await flushRequests();
+  }
+
+  test('signs in after the user has returned to the app', async () => {
+    const { services } = await renderSignedOutApp();
+    await openLink(services, await startSignIn(services));
+    expect(screen.getByText('Sample text')).toBeOnTheScreen();
+  });
+
+  test('signs in after the process was restarted', async () => {
+    const redirectUrl = await startSignIn((await renderSignedOutApp()).services);
+    await screen.unmount();
+    const { services } = await renderSignedOutApp();
+    await openLink(services, redirectUrl);
+    expect(screen.getByText('Sample text')).toBeOnTheScreen();
+  });
+
+  test("is ignored with another request's state", async () => {
+    const { api, services } = await renderSignedOutApp();
+    await startSignIn(services);
+    await openLink(services, 'com.pergola.app://auth?code=code-1&state=other');
+    expect(api.getRequests('POST /auth/token')).toEqual([]);
+  });
+
+  test('is not exchanged again after sign-out', async () => {
+    const { api, services, store } = await renderSignedOutApp();
+    const redirectUrl = await startSignIn(services);
+    await openLink(services, redirectUrl);
+    await act(() => store.dispatch(signOut()));
+    await openLink(services, redirectUrl);
+    expect(api.getRequests('POST /auth/token')).toHaveLength(1);
+  });
+});
+
 test('an unreadable token store shows sign-in', async () => {
   await renderApp({
     services: { tokenStorage: { load: () => Promise.reject(new Error('Could not decrypt')) } },
