@@ -1,10 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as DocumentPicker from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { getLinkingURL } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 import * as WebBrowser from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { TOKENS } from '../../test/fakeServices';
 import { createDeviceServices } from './deviceServices';
@@ -18,6 +20,7 @@ jest.mock('expo-constants', () => ({
   },
 }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-secure-store', () => {
@@ -42,6 +45,43 @@ describe('tokenStorage', () => {
     await tokenStorage.save(TOKENS);
     await tokenStorage.clear();
     expect(await tokenStorage.load()).toBeNull();
+  });
+
+  test('loads null after a reinstall, which keeps the keychain', async () => {
+    await tokenStorage.save(TOKENS);
+    await AsyncStorage.clear();
+    expect(await tokenStorage.load()).toBeNull();
+  });
+});
+
+describe('browserSheet links', () => {
+  const REDIRECT_URL = 'com.pergola.app://auth?code=1';
+  const emitLink = () => Linking.addEventListener.mock.lastCall[1]({ url: REDIRECT_URL });
+
+  test('include the one that launched the app', () => {
+    const listener = jest.fn();
+    getLinkingURL.mockReturnValueOnce(REDIRECT_URL);
+    browserSheet.subscribeToLinks(listener);
+    expect(listener).toHaveBeenCalledWith(REDIRECT_URL);
+  });
+
+  test('include one that follows a dismissal', async () => {
+    const listener = jest.fn();
+    browserSheet.subscribeToLinks(listener);
+    WebBrowser.openAuthSessionAsync.mockResolvedValue({ type: 'dismiss' });
+    await browserSheet.open('https://api.example.com', 'com.pergola.app://auth');
+    emitLink();
+    expect(listener).toHaveBeenCalledWith(REDIRECT_URL);
+  });
+
+  test('exclude the one that an open sheet returns', async () => {
+    const listener = jest.fn();
+    browserSheet.subscribeToLinks(listener);
+    WebBrowser.openAuthSessionAsync.mockResolvedValue({ type: 'success', url: REDIRECT_URL });
+    const result = browserSheet.open('https://api.example.com', 'com.pergola.app://auth');
+    emitLink();
+    await result;
+    expect(listener).not.toHaveBeenCalled();
   });
 });
 
@@ -74,6 +114,11 @@ describe('dialer', () => {
 });
 
 describe('network', () => {
+  test('checks again when the app returns to the foreground', () => {
+    AppState.addEventListener.mock.lastCall[1]('active');
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+  });
+
   test("probes the server's health route", async () => {
     const [[configuration]] = NetInfo.configure.mock.calls;
     expect(configuration).toMatchObject({

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export function createNetwork(apiUrl) {
   // By default NetInfo probes a Google URL on iOS and trusts the system's verdict on Android.
@@ -7,6 +8,11 @@ export function createNetwork(apiUrl) {
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.status === 200,
     useNativeReachability: false,
+  });
+
+  // iOS reports no change to a suspended app, and fails a probe that the suspension interrupted.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') NetInfo.refresh();
   });
 
   return {
