@@ -16,12 +16,17 @@ const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 // A proxy answers these on behalf of a server that it cannot reach.
 const GATEWAY_STATUSES = [502, 504];
 
+function isTimeout({ code, request }) {
+  // Android reports OkHttp's call timeout as a network error, and puts its message in the response text.
+  return TIMEOUT_CODES.includes(code) || (code === 'ERR_NETWORK' && request?.response === 'timeout');
+}
+
 /** @returns {ApiError} */
 export function toApiError(error) {
   const { message, response } = error;
   if (!isAxiosError(error) || error.code === 'ERR_CANCELED')
     return { status: null, code: 'unknown', message };
-  if (TIMEOUT_CODES.includes(error.code)) return { status: null, code: 'timeout', message };
+  if (isTimeout(error)) return { status: null, code: 'timeout', message };
   if (!response || GATEWAY_STATUSES.includes(response.status))
     return { status: null, code: 'network', message };
   const body = response.data?.code ? response.data : { code: 'unknown', message };
