@@ -1,4 +1,5 @@
 import { i18n } from '../locales/i18n';
+import CURRENCY_SYMBOLS from './currencySymbols.json';
 import { EMPTY_VALUE, formatNumber, localizeDecimal } from './numbers';
 
 const COMPACT_SCALES = [
@@ -8,18 +9,9 @@ const COMPACT_SCALES = [
   { divisor: 1e3, key: 'thousand' },
 ];
 
-const symbolsByCurrency = new Map();
-
+/** The table holds CLDR's narrow symbols. Hermes ignores `currencyDisplay: 'narrowSymbol'` in Intl. */
 export function getCurrencySymbol(currency) {
-  if (!symbolsByCurrency.has(currency)) {
-    const formatter = new Intl.NumberFormat('en', {
-      style: 'currency',
-      currency,
-      currencyDisplay: 'narrowSymbol',
-    });
-    symbolsByCurrency.set(currency, formatter.format(0).replace(/\s*0[.,]?0*\s*/, ''));
-  }
-  return symbolsByCurrency.get(currency);
+  return CURRENCY_SYMBOLS[currency] ?? currency;
 }
 
 function prependSymbol(numberText, currency) {
