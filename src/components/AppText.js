@@ -5,6 +5,12 @@ import { fontFamilies, textVariants } from '../styles/typography';
 
 const MAX_FONT_SCALE = 1.6;
 
+// Fitting does not scale lineHeight, so iOS shrinks the font to 4 points whenever pixel rounding leaves the
+// frame lower than the line.
+function createFittingStyle({ lineHeight }) {
+  return { lineHeight: undefined, minHeight: lineHeight, includeFontPadding: false };
+}
+
 /** `variant` is a key of `textVariants`, `tone` a key of `colors` and `weight` a key of `fontFamilies`. */
 export function AppText({
   variant = 'body',
@@ -24,6 +30,7 @@ export function AppText({
     fontFamily: fontFamilies[weight ?? defaultWeight],
     ...(align && { textAlign: align }),
     ...(tabular && { fontVariant: ['tabular-nums'] }),
+    ...(textProps.adjustsFontSizeToFit && createFittingStyle(metrics)),
   };
   return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps} />;
 }

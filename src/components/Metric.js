@@ -54,16 +54,17 @@ function MetricContent({ label, value, caption, icon, trailingIcon, delta, size 
         </AppText>
         {trailingIcon ? <Icon name={trailingIcon} size={14} tone="mutedText" /> : null}
       </View>
-      <AppText
-        variant={variants[variantIndex]}
-        weight="bold"
-        tabular
-        style={{ lineHeight }}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {value}
-      </AppText>
+      <View className="justify-center" style={{ minHeight: lineHeight }}>
+        <AppText
+          variant={variants[variantIndex]}
+          weight="bold"
+          tabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {value}
+        </AppText>
+      </View>
       {caption ? (
         <AppText variant="caption" tone="mutedText">
           {caption}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getToneColors } from '../../styles/tones';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -7,6 +8,7 @@ import { TextLink } from '../TextLink';
 
 export function Notice({ message, tone = 'error', icon, actionLabel, onAction, className = '' }) {
   const isError = tone === 'error';
+  useAnnouncement(isError && message);
   return (
     <View
       className={`flex-row items-center gap-2.5 rounded-control px-3 ${className}`}

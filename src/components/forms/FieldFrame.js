@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 
 /** Returns the classes of the bordered box that all fields share. */
@@ -11,6 +12,8 @@ export function getFieldBoxClasses({ isInvalid = false, isFocused = false, isDis
 
 /** Puts a label above a control, and its error or hint below. */
 export function FieldFrame({ label, error, hint, className = '', children }) {
+  useAnnouncement(error);
+
   return (
     <View className={`gap-1.5 ${className}`}>
       {label ? <AppText variant="label">{label}</AppText> : null}

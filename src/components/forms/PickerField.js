@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -22,18 +22,13 @@ export function PickerField({
   const shownText = text || (placeholder ?? t('select.placeholder'));
   const boxClasses = getFieldBoxClasses({ isInvalid: invalid || Boolean(error), isDisabled: disabled });
 
-  function openPicker() {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
     <FieldFrame label={label} error={error} hint={hint} className={className}>
       <Pressable
         role="button"
         aria-label={label ? `${label}, ${shownText}` : shownText}
         disabled={disabled}
-        onPress={openPicker}
+        onPress={() => onPress()}
         className={`${boxClasses} gap-2 px-3 py-2 active:bg-mutedBackground`}
       >
         {icon ? <Icon name={icon} size={18} tone="mutedText" /> : null}

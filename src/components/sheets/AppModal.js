@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Modal, Platform, View } from 'react-native';
+import { Keyboard, Modal, Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '../feedback/toast';
@@ -29,6 +29,8 @@ export function AppModal({ visible, label, onClose, onDismissed, children }) {
 
   useEffect(() => {
     if (!visible) return undefined;
+    // A KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
+    Keyboard.dismiss();
     const presentationTimer = runAfterDismissal(() => setIsPresented(true));
     return () => {
       clearTimeout(presentationTimer);

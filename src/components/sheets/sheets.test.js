@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { ActionMenuSheet, Button, OptionSheet, useConfirm } from '..';
@@ -65,4 +66,11 @@ test('a dialog requested by a presented menu opens once the menu is dismissed', 
   await pressButton('Delete');
   await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(screen.getByText('Delete it?')).toBeOnTheScreen();
+});
+
+test('opening a sheet closes the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await render(<DeleteMenu />);
+  await pressButton('More');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

@@ -1,0 +1,9 @@
+import { render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
+import { Metric } from '.';
+
+test('a value that shrinks to fit has no line height', async () => {
+  await render(<Metric label="Revenue" value="€2,840" />);
+  expect(StyleSheet.flatten(screen.getByText('€2,840').props.style).lineHeight).toBeUndefined();
+});
