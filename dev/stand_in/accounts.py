@@ -15,15 +15,15 @@ from dev.stand_in.store import (
 )
 from pergola.me.schemas import Membership, Profile, ProfileUpdate
 from pergola.members.models import MemberStatus
-from pergola.members.schemas import MemberCreate, MemberRead, MemberUpdate
-from pergola.orgs.schemas import OrgCreate, OrgRead, OrgUpdate
+from pergola.members.schemas import MemberCreate, MemberResponse, MemberUpdate
+from pergola.orgs.schemas import OrgCreate, OrgResponse, OrgUpdate
 from pergola.schemas import ItemList
 
 router = APIRouter()
 
 
 def add_org(store: Store, body: OrgCreate) -> Org:
-    details = OrgRead(id=body.id or uuid4(), **body.model_dump(exclude={"id"}))
+    details = OrgResponse(id=body.id or uuid4(), **body.model_dump(exclude={"id"}))
     org = Org(details, owner=store.user, members=[store.user])
     store.orgs.append(org)
     return org
@@ -48,35 +48,35 @@ async def update_profile(store: StoreDependency, body: ProfileUpdate) -> Profile
 
 
 @router.get("/orgs")
-async def list_orgs(store: StoreDependency) -> ItemList[OrgRead]:
+async def list_orgs(store: StoreDependency) -> ItemList[OrgResponse]:
     return ItemList(items=[org.details for org in store.orgs])
 
 
 @router.post("/orgs", status_code=201)
-async def create_org(store: StoreDependency, body: OrgCreate) -> OrgRead:
+async def create_org(store: StoreDependency, body: OrgCreate) -> OrgResponse:
     return (find_record(store.orgs, body.id) or add_org(store, body)).details
 
 
 @router.patch("/orgs/{org_id}")
-async def update_org(store: StoreDependency, org_id: UUID, body: OrgUpdate) -> OrgRead:
+async def update_org(store: StoreDependency, org_id: UUID, body: OrgUpdate) -> OrgResponse:
     details = get_record(store.orgs, org_id).details
     return update_record(details, body.model_dump(exclude_unset=True))
 
 
 @router.get("/members")
-async def list_members(org: OrgDependency) -> ItemList[MemberRead]:
+async def list_members(org: OrgDependency) -> ItemList[MemberResponse]:
     return ItemList(items=org.members)
 
 
 @router.post("/members", status_code=201)
-async def invite_member(org: OrgDependency, body: MemberCreate) -> MemberRead:
-    member = MemberRead(id=uuid4(), name="", status=MemberStatus.INVITED, **body.model_dump())
+async def invite_member(org: OrgDependency, body: MemberCreate) -> MemberResponse:
+    member = MemberResponse(id=uuid4(), name="", status=MemberStatus.INVITED, **body.model_dump())
     org.members.append(member)
     return member
 
 
 @router.patch("/members/{member_id}")
-async def update_member(org: OrgDependency, member_id: UUID, body: MemberUpdate) -> MemberRead:
+async def update_member(org: OrgDependency, member_id: UUID, body: MemberUpdate) -> MemberResponse:
     return update_record(get_record(org.members, member_id), body.model_dump(exclude_unset=True))
 
 

@@ -5,17 +5,17 @@ from typing import Any
 from uuid import uuid4
 
 from dev.stand_in.store import Org, get_column_values, update_record
-from pergola.bookings.history import describe_changes
 from pergola.bookings.models import Booking, BookingEventType
-from pergola.bookings.references import generate_reference
+from pergola.bookings.reads.summaries import summarize_booking
 from pergola.bookings.responses import BookingDetail, HistoryEvent
-from pergola.bookings.schemas import BookingCreate
-from pergola.bookings.summaries import summarize_booking
-from pergola.bookings.validation import (
+from pergola.bookings.rules.history import describe_changes
+from pergola.bookings.rules.validation import (
     validate_capacity,
     validate_room_revenue,
     validate_stay_dates,
 )
+from pergola.bookings.schemas import BookingCreate
+from pergola.bookings.writes.references import generate_reference
 from pergola.dates import get_now
 
 

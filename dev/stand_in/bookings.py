@@ -9,11 +9,8 @@ from dev.stand_in.booking_records import add_booking, build_detail, revise_booki
 from dev.stand_in.store import Org, OrgDependency, find_record, get_record
 from pergola.access import ScopeParameter
 from pergola.blocks.models import BlockReason
-from pergola.bookings.edit_rules import validate_edit
-from pergola.bookings.front_desk_lists import build_front_desk
-from pergola.bookings.history import select_changed_values
 from pergola.bookings.models import Booking, BookingEventType
-from pergola.bookings.nights import derive_nights
+from pergola.bookings.reads.front_desk import build_front_desk
 from pergola.bookings.responses import (
     BookingDetail,
     FeedItem,
@@ -22,9 +19,12 @@ from pergola.bookings.responses import (
     OwnerStay,
     StayNight,
 )
+from pergola.bookings.rules.edits import validate_edit
+from pergola.bookings.rules.history import select_changed_values
+from pergola.bookings.rules.nights import derive_nights
+from pergola.bookings.rules.search_text import normalize_text
+from pergola.bookings.rules.transitions import plan_transition
 from pergola.bookings.schemas import BookingCreate, BookingUpdate, FeedQuery, TransitionRequest
-from pergola.bookings.search_text import normalize_text
-from pergola.bookings.transitions import plan_transition
 from pergola.dates import MAX_DATE, MIN_DATE, get_now
 from pergola.money import format_amount
 

@@ -14,7 +14,7 @@ from pergola.bookings.models import BookingEventType, BookingStatus
 from pergola.bookings.schemas import BookingCreate
 from pergola.dates import ONE_DAY
 from pergola.members.models import MemberRole, MemberStatus
-from pergola.members.schemas import MemberRead
+from pergola.members.schemas import MemberResponse
 from pergola.orgs.schemas import OrgCreate
 from pergola.properties.schemas import NewUnit, PropertyCreate, UnitResponse
 
@@ -51,7 +51,7 @@ def add_stays(org: Org, units: list[UnitResponse]) -> None:
 
 
 def create_sample_store() -> Store:
-    user = MemberRead(
+    user = MemberResponse(
         id=USER_ID,
         email=OWNER_EMAIL,
         name="Inês Costa",

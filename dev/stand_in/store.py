@@ -11,12 +11,12 @@ from pergola.access import Caller, Scope
 from pergola.blocks.models import Block
 from pergola.blocks.nights import list_block_nights
 from pergola.bookings.models import Booking
-from pergola.bookings.nights import derive_nights
 from pergola.bookings.responses import HistoryEvent
+from pergola.bookings.rules.nights import derive_nights
 from pergola.errors import NotFoundError
 from pergola.inventory.nights import Night
-from pergola.members.schemas import MemberRead
-from pergola.orgs.schemas import OrgRead
+from pergola.members.schemas import MemberResponse
+from pergola.orgs.schemas import OrgResponse
 from pergola.properties.schemas import PropertyResponse, UnitResponse
 
 
@@ -51,9 +51,9 @@ def get_column_values(record: Booking | Block) -> dict[str, Any]:
 
 @dataclass
 class Org:
-    details: OrgRead
-    owner: MemberRead
-    members: list[MemberRead]
+    details: OrgResponse
+    owner: MemberResponse
+    members: list[MemberResponse]
     properties: list[PropertyResponse] = field(default_factory=list)
     bookings: list[Booking] = field(default_factory=list)
     blocks: list[Block] = field(default_factory=list)
@@ -111,7 +111,7 @@ class Org:
 
 @dataclass
 class Store:
-    user: MemberRead
+    user: MemberResponse
     orgs: list[Org] = field(default_factory=list)
     # By the id of the sign-in request.
     redirect_urls: dict[UUID, str] = field(default_factory=dict)
