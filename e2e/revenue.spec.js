@@ -2,7 +2,6 @@ const {
   addNextMonthStay,
   createOwnerWithUnits,
   getDayRows,
-  getMonthDate,
   getNextMonthRow,
   openNextMonth,
   openRevenueHistory,

@@ -27,7 +27,11 @@ function getDay(container, dayNumber) {
 async function dragOverDays(page, firstDayNumber, lastDayNumber) {
   await getDay(page, firstDayNumber).hover();
   await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+  // A timer in the page follows the gesture's own, however late a slow machine runs both.
+  await page.evaluate(
+    (delay) => new Promise((resolve) => setTimeout(resolve, delay)),
+    LONG_PRESS_DURATION_MS,
+  );
   const { x, y, width, height } = await getDay(page, lastDayNumber).boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 5 });
 }

@@ -43,6 +43,16 @@ test('an option sheet lists only the options that match the search', async () =>
   expect(screen.getByRole('radio')).toHaveTextContent('São Paulo');
 });
 
+test('an option whose value is the search text is listed first', async () => {
+  const options = [
+    { value: 'CHE', label: 'WIR Euro' },
+    { value: 'EUR', label: 'Euro' },
+  ];
+  await render(<OptionSheet visible searchable title="Currency" options={options} onClose={jest.fn()} />);
+  await fireEvent.changeText(screen.getByLabelText('Search'), 'eur');
+  expect(screen.getAllByRole('radio')[0]).toHaveTextContent('Euro');
+});
+
 test('Android back closes a sheet', async () => {
   await openMenu();
   await fireEvent(screen.getByLabelText('Actions'), 'requestClose');
