@@ -129,6 +129,15 @@ test('the feed opens from the cache after an offline cold start', async ({ addSt
   await expect(page.getByText(/^Offline — updated/).last()).toBeVisible();
 });
 
+test('offline, a row opens its booking', async ({ addStay, openFeed }) => {
+  await addStay({ from: 5, to: 7 });
+  const page = await openFeed();
+  await expect(getFeedRow(page, 'Amelia Hart')).toBeVisible();
+  await page.context().setOffline(true);
+  await getFeedRow(page, 'Amelia Hart').click();
+  await expect(page.getByRole('heading', { name: 'Amelia Hart' })).toBeVisible();
+});
+
 test('a long feed scrolls to its end with few rows mounted', async ({ addStay, openFeed }) => {
   await addLongFeed(addStay);
   const page = await openFeed();

@@ -124,6 +124,15 @@ test('Book another unit opens a form with the same guest', async ({ addStay, ope
   await expect(page.getByRole('textbox', { name: 'Guest name' })).toHaveValue('Amelia Hart');
 });
 
+test('offline, a booking opens with the details that its card had', async ({ addStay, openDesk }) => {
+  await addStay();
+  const page = await openDesk();
+  await page.context().setOffline(true);
+  await openBooking(page);
+  await expect(getField(page, 'Room revenue')).toContainText('€900.00');
+  await expect(getField(page, 'History')).toContainText("when you're back online");
+});
+
 test('offline, every write on a booking is disabled', async ({ addStay, openDesk }) => {
   await addStay();
   const page = await openBooking(await openDesk());

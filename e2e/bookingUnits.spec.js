@@ -79,3 +79,30 @@ test('a refused booking saves in another unit', async ({ owner, property, openFi
   await saveBooking(page);
   expect(await listBookings(owner)).toMatchObject([{ unit_name: 'Terrace' }]);
 });
+
+test('a conflicting block is removed without leaving the form', async ({
+  owner,
+  property,
+  openFilledForm,
+}) => {
+  await owner.addBlocks(property);
+  const page = await openFilledForm();
+  await pressSave(page);
+  await getButton(page, 'View').click();
+  await getButton(page, 'Remove').click();
+  await getButton(page, 'Remove block').click();
+  await saveBooking(page);
+  expect(await listBookings(owner)).toMatchObject([{ guest_name: 'Sofia Almeida' }]);
+});
+
+test('a guest who has stayed a night is offered no other property', async ({
+  owner,
+  addStay,
+  openDevice,
+}) => {
+  await owner.addProperty(VILLA);
+  await addStay({ from: -1, isInHouse: true });
+  const page = await openEditForm(await openDevice(owner));
+  await getPicker(page, 'Unit').click();
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/Garden/, /Terrace/]);
+});

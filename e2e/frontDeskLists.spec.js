@@ -60,6 +60,20 @@ test('owner stays that start or end today appear live', async ({ owner, property
   await expect(getVisibleText(page, 'Owner stay ends today')).toBeVisible();
 });
 
+test('an owner stay opens its block', async ({ owner, property, openDesk }) => {
+  await owner.addBlocks(property, { reason: 'owner_stay', note: 'Family visit' });
+  const page = await openDesk();
+  await getButton(page, /^Owner stay starts today/).click();
+  await expect(page.getByLabel('Note (optional)')).toHaveValue('Family visit');
+});
+
+test('a walk-in is added from a list that has arrivals', async ({ addStay, openDesk }) => {
+  await addStay();
+  const page = await openDesk();
+  await getButton(page, 'Add a walk-in').click();
+  await expect(page.getByRole('heading', { name: 'New booking' })).toBeVisible();
+});
+
 test('a note added elsewhere appears live on the card', async ({ owner, addStay, openDesk }) => {
   const { id, version } = await addStay();
   const page = await openDesk();

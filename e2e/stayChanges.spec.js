@@ -1,3 +1,4 @@
+const { chooseOption, saveBooking } = require('./support/bookingForm');
 const {
   chooseMenuAction,
   expect,
@@ -30,6 +31,22 @@ test.describe('early check-out', () => {
       await getButton(sheet, 'Check out').click();
       await expect(getVisibleText(secondPage, '2 nights')).toBeVisible();
       await expect(getField(secondPage, 'Room revenue')).toContainText(total);
+    });
+  }
+
+  for (const [currency, total, expectedTotal] of [
+    ['JPY', '10001', '4000'],
+    ['IDR', '12750000000.01', '5100000000.00'],
+  ]) {
+    test(`Pro rata is rounded to the precision of ${currency}`, async ({ owner, addStay, openDesk }) => {
+      await owner.request('PATCH', `/orgs/${owner.organisation.id}`, { currency });
+      const { id } = await addStay({ ...FIVE_NIGHT_STAY, room_revenue: total });
+      const sheet = await openSheet(await openDesk('In-house'), 'Check out');
+      await sheet.getByRole('radio', { name: 'Pro rata' }).click();
+      await getButton(sheet, 'Check out').click();
+      await expect
+        .poll(() => owner.request('GET', `/bookings/${id}`))
+        .toMatchObject({ room_revenue: expectedTotal });
     });
   }
 
@@ -72,6 +89,30 @@ test.describe('extend', () => {
     await getButton(sheet, /^Extend to/).click();
     await expect(getVisibleText(secondPage, '7 nights')).toBeVisible();
     await expect(getField(secondPage, 'Room revenue')).toContainText('€1,400.00');
+  });
+
+  test('a taken night can be had in another unit', async ({ addStay, openDesk }) => {
+    await addStay(FIVE_NIGHT_STAY);
+    await addStay({ from: 3, to: 5, guest_name: 'Marta Ruiz' });
+    const page = await openBooking(await openDesk('In-house'));
+    await chooseMenuAction(page, 'Extend stay');
+    await getButton(page, /^Extend to/).click();
+    await getButton(page, 'Extend in another unit').click();
+    await chooseOption(page, 'Unit', /Terrace.*Free/);
+    await saveBooking(page);
+    await expect(getField(page, 'Units')).toContainText(/Garden.*2 nights.*Terrace.*4 nights/);
+    await expect(getField(page, 'Room revenue')).toContainText('€1,200.00');
+  });
+
+  test('a refusal is cleared when the night count changes', async ({ addStay, openDesk }) => {
+    await addStay(FIVE_NIGHT_STAY);
+    await addStay({ from: 4, to: 5, guest_name: 'Marta Ruiz' });
+    const sheet = await openSheet(await openDesk('In-house'), 'Extend');
+    await getButton(sheet, 'Increase Extra nights').click();
+    await getButton(sheet, /^Extend to/).click();
+    await expect(sheet.getByRole('alert')).toBeVisible();
+    await getButton(sheet, 'Decrease Extra nights').click();
+    await expect(sheet.getByRole('alert')).toBeHidden();
   });
 
   test('a taken night names the booking that holds it', async ({ addStay, openDesk }) => {

@@ -48,6 +48,13 @@ test('all properties are listed by name', async ({ openDevice, owner }) => {
   ]);
 });
 
+test('a property without units leads to adding them', async ({ openDevice, owner }) => {
+  await owner.addProperty({ unitNames: [] });
+  const page = await openTimeline(openDevice, owner);
+  await page.getByRole('button', { name: 'Add units' }).click();
+  await expect(page.getByRole('heading', { name: 'Add units' })).toBeVisible();
+});
+
 test('a stay opens its booking', async ({ openDevice, owner }) => {
   const booking = await owner.addBooking((await owner.addProperty()).units[0]);
   const page = await openTimeline(openDevice, owner);

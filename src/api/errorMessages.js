@@ -2,6 +2,7 @@ import { get } from 'react-hook-form';
 
 import { i18n } from '../locales/i18n';
 import { formatDateRange } from '../utils/dateFormats';
+import { preventWrapping } from '../utils/text';
 
 const t = i18n.getFixedT(null, 'errors');
 
@@ -12,7 +13,7 @@ function getConflictValues({ type, guest_name, unit_name, reason, start_date, en
     guestName: guest_name,
     unitName: unit_name,
     reason: reason && t(`common:blockReason.${reason}`).toLowerCase(),
-    dates: formatDateRange(start_date, end_date),
+    dates: preventWrapping(formatDateRange(start_date, end_date)),
   };
 }
 

@@ -5,8 +5,8 @@ const CONFLICT = { unit_name: 'Garden', start_date: '2027-01-10', end_date: '202
 const createForm = (values) => ({ getValues: () => values, setError: jest.fn() });
 
 test.each([
-  [{ type: 'booking', guest_name: 'Amelia Hart' }, 'Garden is booked by Amelia Hart, 10–13 Jan.'],
-  [{ type: 'block', reason: 'maintenance' }, 'Garden is blocked for maintenance, 10–13 Jan.'],
+  [{ type: 'booking', guest_name: 'Amelia Hart' }, 'Garden is booked by Amelia Hart, 10–\u206013\u00a0Jan.'],
+  [{ type: 'block', reason: 'maintenance' }, 'Garden is blocked for maintenance, 10–\u206013\u00a0Jan.'],
 ])('an overlap names the conflicting record %j', (record, expectedMessage) => {
   const error = { status: 409, code: 'overlap', conflict: { ...CONFLICT, ...record } };
   expect(getErrorMessage(error)).toBe(expectedMessage);

@@ -31,7 +31,7 @@ export { Banner } from './feedback/Banner';
 export { EmptyState, ErrorState } from './feedback/EmptyState';
 export { ErrorBoundary } from './feedback/ErrorBoundary';
 export { Notice } from './feedback/Notice';
-export { Skeleton, SkeletonBlock, SkeletonList } from './feedback/Skeleton';
+export { Skeleton, SkeletonBlock, SkeletonForm, SkeletonList } from './feedback/Skeleton';
 export { displayToast, ToastHost } from './feedback/toast';
 export { AmountField } from './forms/AmountField';
 export { FieldFrame } from './forms/FieldFrame';

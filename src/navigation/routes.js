@@ -9,11 +9,11 @@ export const ROUTES = {
   dashboard: 'Dashboard',
   frontDesk: 'FrontDesk', // { segment? }
   bookings: 'Bookings',
-  calendar: 'Calendar', // { blockId?, propertyId?, date? }
+  calendar: 'Calendar', // { blockId? }
   settings: 'Settings',
 
   bookingOverview: 'BookingOverview', // { bookingId }
-  bookingEditor: 'BookingEditor', // { bookingId } to edit, { initialValues? } to create
+  bookingEditor: 'BookingEditor', // { bookingId?, initialValues? }; without bookingId it creates
   bookingMove: 'BookingMove', // { bookingId }
   revenueHistory: 'RevenueHistory',
   revenueDay: 'RevenueDay', // { date }

@@ -1,29 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { FormScreen, Skeleton, SkeletonBlock } from '../components';
+import { FormScreen, SkeletonForm } from '../components';
 import { BookingForm } from '../features/bookingEditor/BookingForm';
 import { BookingQueryView } from '../features/bookings/BookingQueryView';
 import { useGetBookingQuery } from '../features/bookings/bookingsApi';
 import { QueryView } from '../features/connectivity/QueryView';
 import { usePropertiesQuery } from '../features/scope/scopeApi';
 import { ScopeGate } from '../features/scope/ScopeGate';
-
-const SKELETON_FIELD_COUNT = 6;
-
-function FormSkeleton() {
-  return (
-    <Skeleton className="gap-4">
-      {Array.from({ length: SKELETON_FIELD_COUNT }, (_, index) => (
-        <View key={index} className="gap-2">
-          <SkeletonBlock className="h-3.5 w-24" />
-          <SkeletonBlock className="h-[46px]" />
-        </View>
-      ))}
-    </Skeleton>
-  );
-}
 
 export function BookingEditorScreen({ navigation, route }) {
   const { t } = useTranslation('bookingEditor');
@@ -40,12 +24,13 @@ export function BookingEditorScreen({ navigation, route }) {
       <BookingForm title={title} booking={booking} initialValues={initialValues} properties={properties} />
     );
   }
+  const skeleton = <SkeletonForm fieldCount={6} />;
   return (
     <FormScreen title={title} onClose={navigation.goBack}>
       {properties && bookingId ? (
-        <BookingQueryView query={bookingQuery} skeleton={<FormSkeleton />} />
+        <BookingQueryView query={bookingQuery} skeleton={skeleton} />
       ) : (
-        <QueryView query={propertiesQuery} skeleton={<FormSkeleton />}>
+        <QueryView query={propertiesQuery} skeleton={skeleton}>
           {() => <ScopeGate />}
         </QueryView>
       )}

@@ -5,17 +5,17 @@ import { PRIMARY_ACTIONS } from '../features/bookings/actions/actionRules';
 import { BookingButtons } from '../features/bookings/actions/BookingButtons';
 import { useBookingActions } from '../features/bookings/actions/useBookingActions';
 import { BookingQueryView, getAccessibleBooking } from '../features/bookings/BookingQueryView';
-import { useGetBookingQuery } from '../features/bookings/bookingsApi';
 import { BookingCards } from '../features/bookings/overview/BookingCards';
 import { BookingMenu } from '../features/bookings/overview/BookingMenu';
 import { BookingSkeleton } from '../features/bookings/overview/BookingSkeleton';
+import { useBookingOverviewQuery } from '../features/bookings/overview/useBookingOverviewQuery';
 import { OfflineBanner } from '../features/connectivity/OfflineBanner';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 
 export function BookingOverviewScreen({ navigation, route }) {
   const { t } = useTranslation('bookings');
   const { bookingId } = route.params;
-  const query = useGetBookingQuery(bookingId);
+  const query = useBookingOverviewQuery(bookingId);
   const booking = getAccessibleBooking(query);
   const { runAction, pendingActions, actionOverlays } = useBookingActions({ onDeleted: leaveScreen });
   const titleContext = useIsNarrowScreen() ? 'narrow' : undefined;

@@ -4,7 +4,7 @@ import { SegmentedControl, TabScreen } from '../components';
 import { useBlockSheets } from '../features/blocks/useBlockSheets';
 import { MonthView } from '../features/calendar/MonthView';
 import { PropertyPrompt } from '../features/calendar/PropertyPrompt';
-import { useCalendarLink } from '../features/calendar/useCalendarLink';
+import { useBlockLink } from '../features/calendar/useBlockLink';
 import { useDraftState } from '../features/drafts/draftHooks';
 import { ScopeGate } from '../features/scope/ScopeGate';
 import { ALL_PROPERTIES } from '../features/scope/scopeRules';
@@ -22,15 +22,14 @@ export function CalendarScreen() {
   const { scope, selectScope } = useScope();
   const [view, setView] = useDraftState('view', 'month');
   const [chosenMonth, setChosenMonth] = useDraftState('month', null);
-  const { openBlock, openNewBlock, blockSheets } = useBlockSheets();
+  const { openBlock, openBlockById, openNewBlock, blockSheets } = useBlockSheets();
 
-  useCalendarLink({
-    onShowDate: (date) => setChosenMonth(getMonth(date)),
-    onShowProperty(propertyId) {
-      const isEveryPropertyShown = view === 'timeline' && scope === ALL_PROPERTIES;
-      if (!isEveryPropertyShown) selectScope(propertyId);
-    },
-    onOpenBlock: openBlock,
+  useBlockLink(async (blockId) => {
+    const block = await openBlockById(blockId);
+    if (!block) return;
+    setView('month');
+    setChosenMonth(getMonth(block.start_date));
+    selectScope(block.property_id);
   });
 
   function renderView() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl, TabScreen } from '../components';
+import { useBlockSheets } from '../features/blocks/useBlockSheets';
 import { useBookingActions } from '../features/bookings/actions/useBookingActions';
-import { useIsOffline } from '../features/connectivity/connectivityHooks';
 import { OfflineBanner } from '../features/connectivity/OfflineBanner';
 import { QueryView } from '../features/connectivity/QueryView';
 import { ArrivalsHeader } from '../features/frontDesk/ArrivalsHeader';
@@ -12,7 +12,6 @@ import { FrontDeskSkeleton } from '../features/frontDesk/FrontDeskSkeleton';
 import { ScopeGate } from '../features/scope/ScopeGate';
 import { ScopeSwitcher } from '../features/scope/ScopeSwitcher';
 import { useScope } from '../features/scope/useScope';
-import { ROUTES } from '../navigation/routes';
 
 const SEGMENTS = ['arrivals', 'departures', 'in_house'];
 
@@ -20,9 +19,9 @@ const SEGMENTS = ['arrivals', 'departures', 'in_house'];
 export function FrontDeskScreen({ navigation, route }) {
   const { t } = useTranslation('frontDesk');
   const { scope } = useScope();
-  const isOffline = useIsOffline();
   const query = useFrontDeskQuery();
   const { runAction, pendingActions, actionOverlays } = useBookingActions();
+  const { openBlock, blockSheets } = useBlockSheets();
   const listName = route.params?.segment ?? 'arrivals';
   const isTomorrow = listName === 'tomorrow_arrivals';
   const segment = isTomorrow ? 'arrivals' : listName;
@@ -32,9 +31,6 @@ export function FrontDeskScreen({ navigation, route }) {
     value,
     label: [t(`segments.${value}`), query.currentData?.[value].length].join(' ').trim(),
   }));
-  const emptyAction = isOffline
-    ? undefined
-    : { actionLabel: t('addBooking'), onAction: () => navigation.navigate(ROUTES.bookingEditor) };
 
   return (
     <TabScreen
@@ -55,15 +51,17 @@ export function FrontDeskScreen({ navigation, route }) {
                   <ArrivalsHeader frontDesk={frontDesk} isTomorrow={isTomorrow} onSelectList={selectList} />
                 ) : null
               }
-              emptyAction={segment === 'departures' ? undefined : emptyAction}
+
               pendingActions={pendingActions}
               onAction={runAction}
+              onOpenBlock={openBlock}
               onRefresh={query.refetch}
             />
           )}
         </QueryView>
       </ScopeGate>
       {actionOverlays}
+      {blockSheets}
     </TabScreen>
   );
 }

@@ -27,3 +27,8 @@ export function matchesSearch(text, query) {
 export function joinDetails(details) {
   return details.filter(Boolean).join(' · ');
 }
+
+/** Keeps a date or a date range on one line, with no-break spaces and a word joiner after the dash. */
+export function preventWrapping(text) {
+  return text.replace(/ /g, '\u00a0').replace(/–/g, '–\u2060');
+}

@@ -45,7 +45,7 @@ export const DayCell = memo(function DayCell({
       aria-selected={isSelected}
       disabled={disabled}
       onPress={() => onPress(date)}
-      className={`flex-1 active:opacity-60 ${isNarrowScreen ? 'p-px' : 'p-0.5'}`}
+      className={`flex-1 ${isSelected ? 'active:opacity-100' : 'active:opacity-60'} ${isNarrowScreen ? 'p-px' : 'p-0.5'}`}
       {...pressableProps}
     >
       <View className={`flex-1 items-center justify-center overflow-hidden rounded-control ${classes}`}>

@@ -33,6 +33,7 @@ export function SegmentedControl({ className = '', ...tabProps }) {
 
 /** A row of filters that scrolls to the screen's edges, across the parent's 16-point gutter. */
 export function FilterChips({ className = '', ...tabProps }) {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <ScrollView
       horizontal
@@ -40,7 +41,7 @@ export function FilterChips({ className = '', ...tabProps }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className={`-mx-4 grow-0 ${className}`}
-      contentContainerClassName="gap-2 px-4"
+      contentContainerClassName={`px-4 ${isNarrowScreen ? 'gap-1' : 'gap-2'}`}
     >
       <TabChips {...tabProps} />
     </ScrollView>

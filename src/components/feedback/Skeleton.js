@@ -50,3 +50,16 @@ export function SkeletonList({ rowCount = 5, className = '' }) {
     </Skeleton>
   );
 }
+
+export function SkeletonForm({ fieldCount = 3, className = '' }) {
+  return (
+    <Skeleton className={`gap-4 ${className}`}>
+      {Array.from({ length: fieldCount }, (_, index) => (
+        <View key={index} className="gap-2">
+          <SkeletonBlock className="h-3.5 w-24" />
+          <SkeletonBlock className="h-[46px]" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate, formatDateRange } from '../../utils/dateFormats';
-import { countNights, MIN_DATE } from '../../utils/dates';
+import { countNights } from '../../utils/dates';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { joinDetails } from '../../utils/text';
 import { Button } from '../Button';
@@ -12,7 +12,6 @@ import { getNextRange } from '../calendar/rangeSelection';
 import { BottomSheet } from './BottomSheet';
 
 function describeRange({ startDate, endDate }, today, t) {
-  if (!startDate) return t('datePicker.chooseStart');
   if (!endDate) return t('datePicker.chooseEnd', { date: formatDate(startDate, 'weekday', today) });
   return joinDetails([
     formatDateRange(startDate, endDate, today),
@@ -20,20 +19,23 @@ function describeRange({ startDate, endDate }, today, t) {
   ]);
 }
 
-function getDayAppearance(date, { startDate, endDate }, isUnavailable) {
+function getDayAppearance(date, { startDate, endDate }, isTaken) {
   if (date === startDate || date === endDate) return 'rangeEdge';
   if (endDate && date > startDate && date < endDate) return 'rangeInside';
-  return isUnavailable ? 'blocked' : 'free';
+  return isTaken ? 'blocked' : 'free';
 }
 
-/** Picks a range of nights with two taps. `endDate` is exclusive. */
+/**
+ * Changes a range of nights with two taps, or with `keepsStart` only its end with one. `endDate` is exclusive.
+ * The nights of `isNightTaken` are marked, and can still be chosen.
+ */
 export function DateRangeSheet({
   startDate,
   endDate,
   today,
-  minDate = MIN_DATE,
+  keepsStart = false,
   maxNightCount = 365,
-  isNightUnavailable = () => false,
+  isNightTaken,
   onMonthChange,
   onConfirm,
   onClose,
@@ -42,11 +44,10 @@ export function DateRangeSheet({
   const { t } = useTranslation();
   const [draftRange, setDraftRange] = useState(null);
   const range = draftRange ?? { startDate, endDate };
-  const constraints = { minDate, maxNightCount, isNightUnavailable };
 
   function selectDate(date) {
     playSelectionHaptic();
-    setDraftRange(getNextRange(range, date, constraints) ?? range);
+    setDraftRange(getNextRange(range, date, { maxNightCount, keepsStart }));
   }
 
   function closeSheet() {
@@ -60,14 +61,14 @@ export function DateRangeSheet({
   }
 
   function renderDay(date) {
-    const isUnavailable = isNightUnavailable(date);
+    const isTaken = isNightTaken?.(date);
     return (
       <DayCell
         date={date}
-        appearance={getDayAppearance(date, range, isUnavailable)}
-        description={isUnavailable ? t('datePicker.unavailable') : undefined}
+        appearance={getDayAppearance(date, range, isTaken)}
+        caption={isNightTaken && (isTaken ? t('datePicker.taken') : '')}
         isToday={date === today}
-        disabled={getNextRange(range, date, constraints) === null && date !== range.endDate}
+
         onPress={selectDate}
       />
     );
@@ -81,8 +82,7 @@ export function DateRangeSheet({
       {...sheetProps}
     >
       <MonthPicker
-        initialDate={startDate || today}
-        minDate={minDate}
+        initialDate={keepsStart ? endDate : startDate}
         onMonthChange={onMonthChange}
         renderDay={renderDay}
       />

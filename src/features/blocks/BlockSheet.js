@@ -5,6 +5,7 @@ import { BottomSheet, Button, ButtonRow, FormChoiceChips, FormTextField, useConf
 import { getDiscardDialogProps } from '../../hooks/useDiscardConfirmation';
 import { formatDate, formatDateRange } from '../../utils/dateFormats';
 import { countNights } from '../../utils/dates';
+import { preventWrapping } from '../../utils/text';
 import { ConflictNotice } from '../bookings/ConflictNotice';
 import { useWriteDisabledReason } from '../connectivity/connectivityHooks';
 import { useToday } from '../session/sessionHooks';
@@ -15,7 +16,7 @@ import { useBlockForm } from './useBlockForm';
 
 const MAX_NOTE_LENGTH = 2000;
 
-export function BlockSheet({ visible, block, isNew, property, onClose }) {
+export function BlockSheet({ visible, block, isNew, property, onViewBlock, onClose }) {
   const { t } = useTranslation('calendar');
   const today = useToday();
   const disabledReason = useWriteDisabledReason();
@@ -35,7 +36,7 @@ export function BlockSheet({ visible, block, isNew, property, onClose }) {
       title: t('block.removeTitle'),
       message: t('block.removeMessage', {
         name: block.unit_name ?? property.name,
-        dates: formatDateRange(block.start_date, block.end_date, today),
+        dates: preventWrapping(formatDateRange(block.start_date, block.end_date, today)),
       }),
       confirmLabel: t('block.removeConfirm'),
       destructive: true,
@@ -45,7 +46,7 @@ export function BlockSheet({ visible, block, isNew, property, onClose }) {
 
   const footer = (
     <>
-      <ConflictNotice error={error} />
+      <ConflictNotice error={error} onViewBlock={onViewBlock} />
       <ButtonRow note={disabledReason}>
         {isNew ? null : (
           <Button
@@ -73,10 +74,7 @@ export function BlockSheet({ visible, block, isNew, property, onClose }) {
       title={
         isNew ? t('block.createTitle', { count: countNights(startDate, endDate) }) : t('block.editTitle')
       }
-      subtitle={t('block.summary', {
-        start: formatDate(startDate, 'weekday', today),
-        end: formatDate(endDate, 'weekday', today),
-      })}
+      subtitle={t('block.summary', { date: formatDate(endDate, 'weekday', today) })}
       footer={footer}
       onClose={confirmClose}
     >

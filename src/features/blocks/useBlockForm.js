@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { displayToast } from '../../components';
+import { useWriteError } from '../../hooks/useWriteError';
 import { countNights } from '../../utils/dates';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { useFormDraft } from '../drafts/draftHooks';
@@ -35,16 +35,8 @@ export function useBlockForm({ block, isNew, onDone }) {
   const [addBlocks] = useAddBlocksMutation();
   const [editBlock] = useEditBlockMutation();
   const [removeBlock, { isLoading: isRemoving }] = useRemoveBlockMutation();
-  const [error, setError] = useState(null);
-  const { subscribe } = form;
+  const [error, setError] = useWriteError(form);
   useFormDraft(form, `block/${block.id}`);
-
-  // A conflict describes the dates and units that were sent, so it ends when either changes.
-  useEffect(
-    () =>
-      subscribe({ name: ['range', 'unitIds'], formState: { values: true }, callback: () => setError(null) }),
-    [subscribe],
-  );
 
   async function completeWrite(request, successMessage) {
     setError(null);

@@ -2,9 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useCallback } from 'react';
 
+import { getErrorMessage } from '../../api/errorMessages';
+import { displayToast } from '../../components';
 import { useDraftState } from '../drafts/draftHooks';
 import { usePropertiesQuery } from '../scope/scopeApi';
 import { BLOCK_REASONS } from './blockReasons';
+import { useLazyGetBlockQuery } from './blocksApi';
 import { BlockSheet } from './BlockSheet';
 
 /**
@@ -14,6 +17,7 @@ import { BlockSheet } from './BlockSheet';
 export function useBlockSheets() {
   const isFocused = useIsFocused();
   const { currentData: properties } = usePropertiesQuery();
+  const [loadBlock] = useLazyGetBlockQuery();
   const [entries, setEntries] = useDraftState('blockSheets', []);
 
   const pushEntry = useCallback(
@@ -22,6 +26,17 @@ export function useBlockSheets() {
     [setEntries],
   );
   const openBlock = useCallback((block) => pushEntry({ block, isNew: false }), [pushEntry]);
+
+  /** Resolves with the block, or with undefined after a toast has explained the failure. */
+  async function openBlockById(blockId) {
+    const { data: block, error } = await loadBlock(blockId);
+    if (error) {
+      displayToast({ type: 'error', message: getErrorMessage(error) });
+      return undefined;
+    }
+    openBlock(block);
+    return block;
+  }
 
   function openNewBlock(propertyId, { startDate, endDate }) {
     const block = {
@@ -45,10 +60,11 @@ export function useBlockSheets() {
         block={block}
         isNew={isNew}
         property={property}
+        onViewBlock={openBlockById}
         onClose={() => setEntries((current) => current.filter((entry) => entry.block.id !== block.id))}
       />
     ) : null;
   });
 
-  return { openBlock, openNewBlock, blockSheets };
+  return { openBlock, openBlockById, openNewBlock, blockSheets };
 }

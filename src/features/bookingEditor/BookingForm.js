@@ -21,6 +21,7 @@ import { GuestFields } from './GuestFields';
 import { PropertyField } from './PropertyField';
 import { StayDatesField } from './StayDatesField';
 import { UnitField } from './UnitField';
+import { listAllowedProperties } from './unitOptions';
 import { useBookingSubmission } from './useBookingSubmission';
 import { useErrorScrolling } from './useErrorScrolling';
 
@@ -29,7 +30,7 @@ function useBookingForm({ booking, initialValues, properties }) {
   const today = useToday();
   const [defaultValues] = useState(() =>
     booking
-      ? toFormValues(booking)
+      ? toFormValues({ ...booking, ...initialValues })
       : buildNewFormValues({ id: randomUUID(), initialValues, properties, scope, today }),
   );
   const form = useForm({ defaultValues, shouldFocusError: false });
@@ -37,8 +38,9 @@ function useBookingForm({ booking, initialValues, properties }) {
   return form;
 }
 
-function BookingFields({ form, properties, submission, registerSection }) {
+function BookingFields({ form, allProperties, submission, registerSection }) {
   const { baseline, conflictError, clearConflict } = submission;
+  const properties = listAllowedProperties(allProperties, baseline, useToday());
   const fieldProps = { form, properties, baseline };
   return (
     <>
@@ -63,7 +65,7 @@ function BookingFields({ form, properties, submission, registerSection }) {
   );
 }
 
-/** Edits `booking`, or without one creates a booking from `initialValues`. */
+/** Edits `booking`, or without one creates a booking. `initialValues` replace the values that it starts with. */
 export function BookingForm({ title, booking, initialValues, properties }) {
   const { t } = useTranslation('bookingEditor');
   const navigation = useNavigation();
@@ -119,7 +121,7 @@ export function BookingForm({ title, booking, initialValues, properties }) {
       ) : (
         <BookingFields
           form={form}
-          properties={properties}
+          allProperties={properties}
           submission={submission}
           registerSection={registerSection}
         />

@@ -6,7 +6,7 @@ import { AppText, Avatar, ListRow } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { formatDate } from '../../utils/dateFormats';
 import { formatPhone } from '../../utils/phone';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventWrapping } from '../../utils/text';
 import { useToday } from '../session/sessionHooks';
 import { useListGuestsQuery } from './bookingEditorApi';
 
@@ -36,7 +36,7 @@ export function GuestSuggestions({ form, onSelect }) {
           title={guest.guest_name}
           subtitle={joinDetails([
             guest.guest_phone && formatPhone(guest.guest_phone),
-            formatDate(guest.last_check_in, 'short', today),
+            preventWrapping(formatDate(guest.last_check_in, 'short', today)),
           ])}
           onPress={() => onSelect(guest)}
         />

@@ -3,13 +3,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DateRangeSheet, FieldFrame, Notice, PickerField } from '../../components';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { FieldFrame, Notice, PickerField } from '../../components';
 import { formatDate } from '../../utils/dateFormats';
 import { addDays, countNights } from '../../utils/dates';
 import { getHourInZone } from '../../utils/instants';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventWrapping } from '../../utils/text';
 import { useOrganisation } from '../session/sessionHooks';
+import { NewTotalOffer } from './NewTotalOffer';
+import { StayDatesSheet } from './StayDatesSheet';
 
 // A guest who arrives before this hour sleeps in the night that began yesterday.
 const NIGHT_END_HOUR = 5;
@@ -27,21 +28,22 @@ function LastNightOffer({ checkOut, onAccept }) {
     <Notice
       tone="inHouse"
       icon="moon-outline"
-      message={t('lastNight.message', { date: formatDate(startDate) })}
+      message={t('lastNight.message', { date: preventWrapping(formatDate(startDate)) })}
       actionLabel={t('lastNight.action')}
       onAction={() => onAccept({ startDate, endDate })}
     />
   );
 }
 
-export function StayDatesField({ form: { control }, isNew, onChange }) {
+export function StayDatesField({ form, isNew, onChange }) {
   const { t } = useTranslation('bookingEditor');
   const { today } = useOrganisation();
-  const sheet = useDisclosure();
+  const { control } = form;
+  const [editedField, setEditedField] = useState(null);
   const { field: checkIn, fieldState: checkInState } = useController({ control, name: 'check_in' });
   const { field: checkOut, fieldState: checkOutState } = useController({ control, name: 'check_out' });
   const nightCountText = t('common:nightCount', { count: countNights(checkIn.value, checkOut.value) });
-  const pickerProps = { icon: 'calendar-outline', onPress: sheet.open, className: 'flex-1' };
+  const pickerProps = { icon: 'calendar-outline', className: 'flex-1' };
 
   function changeDates({ startDate, endDate }) {
     checkIn.onChange(startDate);
@@ -56,26 +58,26 @@ export function StayDatesField({ form: { control }, isNew, onChange }) {
           label={t('fields.check_in')}
           text={formatDate(checkIn.value, 'weekday', today)}
           invalid={checkInState.invalid}
+          onPress={() => setEditedField('check_in')}
           {...pickerProps}
         />
         <PickerField
           label={joinDetails([t('fields.check_out'), nightCountText])}
           text={formatDate(checkOut.value, 'weekday', today)}
           invalid={checkOutState.invalid}
+          onPress={() => setEditedField('check_out')}
           {...pickerProps}
         />
       </View>
       {isNew && checkIn.value === today ? (
         <LastNightOffer checkOut={checkOut.value} onAccept={changeDates} />
       ) : null}
-      <DateRangeSheet
-        visible={sheet.isOpen}
-        title={t('stayDates')}
-        startDate={checkIn.value}
-        endDate={checkOut.value}
-        today={today}
+      <NewTotalOffer form={form} />
+      <StayDatesSheet
+        form={form}
+        editedField={editedField}
         onConfirm={changeDates}
-        onClose={sheet.close}
+        onClose={() => setEditedField(null)}
       />
     </FieldFrame>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Notice, SelectField } from '../../components';
 import { joinDetails } from '../../utils/text';
+import { useBlockSheets } from '../blocks/useBlockSheets';
 import { useGetAvailabilityQuery } from '../bookings/bookingsApi';
 import { ConflictNotice } from '../bookings/ConflictNotice';
 import { ALL_PROPERTIES } from '../scope/scopeRules';
@@ -34,7 +35,7 @@ function describeAvailability({ freeUnits, propertyId, unitId }, t) {
   return count > 0 ? t('units.freeCount', { count }) : t('units.freeElsewhere', { count: freeUnits.length });
 }
 
-/** Offers the units that are free on the form's dates, in every property that the member can access. */
+/** Offers the units that are free on the form's dates, in any of `properties`. */
 export function UnitField({ form, properties, baseline, conflictError, onChange }) {
   const { t } = useTranslation('bookingEditor');
   const { control } = form;
@@ -48,10 +49,11 @@ export function UnitField({ form, properties, baseline, conflictError, onChange 
     rules: { required: t('required.unit_id') },
   });
   const today = useToday();
+  const { openBlockById, blockSheets } = useBlockSheets();
   // An in-house guest changes unit from tonight, so earlier nights need not be free.
   const isMidStay = baseline?.status === 'in_house' && checkIn < today && today < checkOut;
   const { currentData: freeUnits, isError } = useGetAvailabilityQuery({
-    scope: ALL_PROPERTIES,
+    scope: properties.length === 1 ? properties[0].id : ALL_PROPERTIES,
     from: isMidStay ? today : checkIn,
     to: checkOut,
     exclude_booking_id: baseline?.id,
@@ -90,10 +92,11 @@ export function UnitField({ form, properties, baseline, conflictError, onChange 
         invalid={Boolean(conflictError)}
         onChange={changeUnit}
       />
-      <ConflictNotice error={conflictError} />
+      <ConflictNotice error={conflictError} onBeforeView={onChange} onViewBlock={openBlockById} />
       {showsWarning ? (
         <Notice tone="pending" message={t('units.selectedTaken', { name: takenUnit.name })} />
       ) : null}
+      {blockSheets}
     </View>
   );
 }

@@ -4,6 +4,12 @@ export function getLoneUnitId(property) {
   return activeUnits.length === 1 ? activeUnits[0].id : null;
 }
 
+/** An in-house guest who has stayed a night can change unit, but not property. */
+export function listAllowedProperties(properties, booking, today) {
+  const hasStayedNight = booking?.status === 'in_house' && booking.check_in < today;
+  return hasStayedNight ? properties.filter(({ id }) => id === booking.property_id) : properties;
+}
+
 export function findUnit(properties, unitId) {
   return properties.flatMap(({ units }) => units).find(({ id }) => id === unitId);
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Avatar, Card } from '../../components';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatDateRange } from '../../utils/dateFormats';
 import { joinDetails } from '../../utils/text';
 import { useMoneyFormatter, useToday } from '../session/sessionHooks';
@@ -22,10 +23,11 @@ export const BookingListItem = memoizeBookingRow(function BookingListItem({
   const { t } = useTranslation();
   const formatAmount = useMoneyFormatter();
   const today = useToday();
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <Card padding="compact" onPress={() => onPress(booking)} className={`flex-row gap-3 ${className}`}>
-      <Avatar name={booking.guest_name} />
+      {isNarrowScreen ? null : <Avatar name={booking.guest_name} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <AppText variant="cardTitle" numberOfLines={1} className="flex-1">
@@ -33,7 +35,7 @@ export const BookingListItem = memoizeBookingRow(function BookingListItem({
           </AppText>
           <BookingStatusPill booking={booking} />
         </View>
-        <AppText variant="secondary" tone="mutedText" numberOfLines={1}>
+        <AppText variant="secondary" tone="mutedText" numberOfLines={2}>
           {joinDetails([booking.property_name, unitName])}
         </AppText>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">

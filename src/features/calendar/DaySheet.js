@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 
@@ -10,6 +9,7 @@ import { formatDate } from '../../utils/dateFormats';
 import { addDays } from '../../utils/dates';
 import { BlockListItem } from '../blocks/BlockListItem';
 import { BookingListItem } from '../bookings/BookingListItem';
+import { useOpenBooking } from '../bookings/useOpenBooking';
 import { useWriteDisabledReason } from '../connectivity/connectivityHooks';
 import { useToday } from '../session/sessionHooks';
 import { countFreeUnits, describeDay, listDaySections } from './calendarDays';
@@ -31,10 +31,7 @@ export function DaySheet({ propertyId, calendar, day, onOpenBlock, onBlockNight,
   const isFull = day.unit_count > 0 && countFreeUnits(day) === 0;
   const disabledReason = offlineReason ?? (isFull ? t('day.noneFree') : undefined);
 
-  const openBooking = useCallback(
-    ({ id }) => navigation.navigate(ROUTES.bookingOverview, { bookingId: id }),
-    [navigation],
-  );
+  const openBooking = useOpenBooking();
 
   function openBlock(block) {
     onClose();

@@ -46,7 +46,7 @@ export function getDayStyle({
   };
 }
 
-function includesNight(record, date) {
+export function includesNight(record, date) {
   return record.start_date <= date && date < record.end_date;
 }
 

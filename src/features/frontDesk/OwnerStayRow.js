@@ -1,24 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components';
-import { navigateToTab, ROUTES } from '../../navigation/routes';
 import { formatDateRange } from '../../utils/dateFormats';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventWrapping } from '../../utils/text';
 import { useToday } from '../session/sessionHooks';
 
-export function OwnerStayRow({ stay }) {
+export function OwnerStayRow({ stay, onOpenBlock }) {
   const { t } = useTranslation('frontDesk');
-  const navigation = useNavigation();
   const today = useToday();
-
-  function openBlock() {
-    navigateToTab(navigation, ROUTES.calendar, {
-      blockId: stay.id,
-      propertyId: stay.property_id,
-      date: stay.start_date,
-    });
-  }
 
   return (
     <ListRow
@@ -27,10 +16,10 @@ export function OwnerStayRow({ stay }) {
       subtitle={joinDetails([
         stay.property_name,
         stay.unit_name ?? t('ownerStay.allUnits'),
-        formatDateRange(stay.start_date, stay.end_date, today),
+        preventWrapping(formatDateRange(stay.start_date, stay.end_date, today)),
         stay.note,
       ])}
-      onPress={openBlock}
+      onPress={() => onOpenBlock({ ...stay, reason: 'owner_stay' })}
     />
   );
 }

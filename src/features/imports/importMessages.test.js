@@ -35,7 +35,9 @@ test('an overlap names the existing booking', () => {
     start_date: '2027-01-12',
     end_date: '2027-01-15',
   };
-  expect(describeRefusal({ code: 'overlap', conflict })).toBe('Loft is booked by Marta Ruiz, 12–15 Jan.');
+  expect(describeRefusal({ code: 'overlap', conflict })).toBe(
+    'Loft is booked by Marta Ruiz, 12–\u206015\u00a0Jan.',
+  );
 });
 
 test('a notice lists its first rows and counts the rest', () => {

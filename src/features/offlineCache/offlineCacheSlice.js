@@ -37,10 +37,12 @@ export const offlineCacheSlice = createSlice({
       .addCase(sessionRestored, (entries, { payload }) => payload.entries ?? [])
       .addMatcher(isSessionEnded, () => []),
   selectors: {
+    selectCachedResponses: (entries, membershipId) =>
+      entries.filter((entry) => entry.membershipId === membershipId),
     selectCachedResponse: (entries, membershipId, key) =>
       entries.find((entry) => entry.membershipId === membershipId && entry.key === key),
   },
 });
 
 export const { membershipCacheCleared, offlineCacheCleared, responseCached } = offlineCacheSlice.actions;
-export const { selectCachedResponse } = offlineCacheSlice.selectors;
+export const { selectCachedResponse, selectCachedResponses } = offlineCacheSlice.selectors;

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useSelector, useStore } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 
 import { selectMembershipId } from '../session/sessionSlice';
-import { responseCached, selectCachedResponse } from './offlineCacheSlice';
+import { responseCached, selectCachedResponse, selectCachedResponses } from './offlineCacheSlice';
 
 const MAX_PAGE_COUNT = 2;
 
@@ -33,4 +33,9 @@ export function useOfflineCache(key, query) {
 
   if (!cachedResponse) return query;
   return { ...query, currentData: cachedResponse.data, fulfilledTimeStamp: cachedResponse.updatedAt };
+}
+
+/** Every `{ data, updatedAt }` that the device holds for the current membership, newest first. */
+export function useCachedResponses() {
+  return useSelector((state) => selectCachedResponses(state, selectMembershipId(state)), shallowEqual);
 }

@@ -10,8 +10,8 @@ export function NoUnitsState({ propertyId }) {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
 
-  function openProperties() {
-    if (propertyId) navigation.navigate(ROUTES.propertyEditor, { propertyId });
+  function openUnitCreation() {
+    if (propertyId) navigation.navigate(ROUTES.unitCreate, { propertyId });
     else navigation.navigate(ROUTES.properties);
   }
 
@@ -21,7 +21,7 @@ export function NoUnitsState({ propertyId }) {
       title={t('noUnits.title')}
       message={t(isOwner ? 'noUnits.ownerMessage' : 'noUnits.staffMessage')}
       actionLabel={isOwner ? t('noUnits.action') : undefined}
-      onAction={openProperties}
+      onAction={openUnitCreation}
     />
   );
 }

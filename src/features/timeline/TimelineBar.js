@@ -18,11 +18,15 @@ const styles = StyleSheet.create({
   stackedLabel: { alignItems: 'flex-start', paddingLeft: 4, paddingTop: 2 },
 });
 
-/** Follows the left edge of the viewport while the bar's start is off screen. */
+/** Fills the visible part of a bar whose start is off screen, and hides when that part is too narrow. */
 function BarLabel({ left, width, scrollX, label, icon, tone }) {
   // A derived value changes only for the bars that cross the edge, so no other label is updated.
   const offset = useDerivedValue(() => clamp(scrollX.get() - left, 0, width));
-  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  // A margin, unlike a transform, narrows the text, which then ellipsises.
+  const offsetStyle = useAnimatedStyle(() => ({
+    marginLeft: offset.get(),
+    opacity: width - offset.get() < DAY_WIDTH ? 0 : 1,
+  }));
   const isStacked = width === DAY_WIDTH;
 
   return (

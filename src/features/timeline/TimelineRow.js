@@ -8,9 +8,11 @@ import { BOOKING_STATUS_TONES } from '../../styles/tones';
 import { formatDateRange } from '../../utils/dateFormats';
 import { addDays } from '../../utils/dates';
 import { BLOCK_REASON_ICONS } from '../blocks/blockReasons';
+import { useOpenBooking } from '../bookings/useOpenBooking';
 import { FreeNights } from './FreeNights';
+import { shortenName } from './shortenName';
 import { TimelineBar } from './TimelineBar';
-import { CONTENT_WIDTH, getNightsFrame, UNIT_ROW_HEIGHT } from './timelineLayout';
+import { CONTENT_WIDTH, countLabelCharacters, getNightsFrame, UNIT_ROW_HEIGHT } from './timelineLayout';
 import { listUnitSegments } from './unitSegments';
 
 const STATUS_ICONS = {
@@ -26,15 +28,15 @@ function describeBar(label, state, unit, record) {
 
 function StaySegment({ unit, segment: { stay }, frame }) {
   const { t } = useTranslation('calendar');
-  const navigation = useNavigation();
+  const openBooking = useOpenBooking();
   const state = stay.overdue ? t('timeline.overdue') : t(`common:bookingStatus.${stay.status}`);
   return (
     <TimelineBar
-      label={stay.guest_name}
+      label={shortenName(stay.guest_name, countLabelCharacters(frame.width))}
       icon={stay.overdue ? 'alert-circle' : STATUS_ICONS[stay.status]}
       tone={stay.overdue ? 'error' : BOOKING_STATUS_TONES[stay.status]}
       description={describeBar(stay.guest_name, state, unit, stay)}
-      onPress={() => navigation.navigate(ROUTES.bookingOverview, { bookingId: stay.booking_id })}
+      onPress={() => openBooking({ id: stay.booking_id })}
       {...frame}
     />
   );

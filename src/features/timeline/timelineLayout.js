@@ -6,6 +6,10 @@ export const UNIT_ROW_HEIGHT = 48;
 export const PROPERTY_ROW_HEIGHT = 32;
 export const WEEK_WIDTH = DAYS_PER_WEEK * DAY_WIDTH;
 
+// A bar's padding and icon.
+const LABEL_INSET = 26;
+const AVERAGE_CHARACTER_WIDTH = 6.8;
+
 // The columns span one year before an anchor date and two after it. Going to a date moves the anchor.
 export const PAST_DAY_COUNT = 52 * DAYS_PER_WEEK;
 const FUTURE_DAY_COUNT = 2 * PAST_DAY_COUNT;
@@ -24,6 +28,11 @@ export function getNightsFrame(originDate, { startDate, endDate }) {
     left: getColumnLeft(originDate, startDate) + DAY_WIDTH / 2,
     width: countNights(startDate, endDate) * DAY_WIDTH,
   };
+}
+
+/** About how many characters fit beside the icon of a bar of `barWidth`. */
+export function countLabelCharacters(barWidth) {
+  return Math.floor((barWidth - LABEL_INSET) / AVERAGE_CHARACTER_WIDTH);
 }
 
 /** The dates to load and draw while the left edge is in week `weekIndex`, with a week to spare on each side. */

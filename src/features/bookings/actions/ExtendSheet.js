@@ -1,11 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { displayToast, FormStepper } from '../../../components';
+import { ROUTES } from '../../../navigation/routes';
 import { prorateAmount } from '../../../utils/amounts';
 import { formatDate } from '../../../utils/dateFormats';
 import { addDays, countNights } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, preventWrapping } from '../../../utils/text';
+import { useScope } from '../../scope/useScope';
 import { useMoneyFormatter, useOrganisation } from '../../session/sessionHooks';
 import { useGetBookingQuery, useSaveBookingMutation } from '../bookingsApi';
 import { TotalSheet } from './TotalSheet';
@@ -15,9 +18,11 @@ function getDefaultAddedNightCount({ status, check_out: checkOut }, today) {
   return status === 'in_house' ? Math.max(countNights(checkOut, today) + 1, 1) : 1;
 }
 
-export function ExtendSheet({ initialBooking, ...sheetProps }) {
+export function ExtendSheet({ initialBooking, onClose, ...sheetProps }) {
   const { t } = useTranslation('bookings');
   const { today, currency_precision: precision } = useOrganisation();
+  const navigation = useNavigation();
+  const { properties } = useScope();
   const formatAmount = useMoneyFormatter();
   const { currentData: booking = initialBooking } = useGetBookingQuery(initialBooking.id);
   const [saveBooking] = useSaveBookingMutation();
@@ -37,9 +42,20 @@ export function ExtendSheet({ initialBooking, ...sheetProps }) {
   async function extendStay(amount) {
     const { id, version, guest_name: name } = booking;
     await saveBooking({ id, version, check_out: checkOut, room_revenue: amount }).unwrap();
-    displayToast({ message: t('results.extend', { name, date }) });
+    displayToast({ message: t('results.extend', { name, date: preventWrapping(date) }) });
   }
 
+  function chooseOtherUnit(amount) {
+    onClose();
+    navigation.navigate(ROUTES.bookingEditor, {
+      bookingId: booking.id,
+      initialValues: { check_out: checkOut, room_revenue: amount },
+    });
+  }
+
+  const hasOtherUnit = properties
+    .find(({ id }) => id === booking.property_id)
+    ?.units.some(({ id, active }) => active && id !== booking.unit_id);
   const options = [
     {
       value: 'same_rate',
@@ -65,7 +81,9 @@ export function ExtendSheet({ initialBooking, ...sheetProps }) {
       form={form}
       options={options}
       submitLabel={t('extend.submit', { date })}
+      conflictAction={hasOtherUnit && { label: t('extend.otherUnit'), onPress: chooseOtherUnit }}
       onSubmit={extendStay}
+      onClose={onClose}
       {...sheetProps}
     >
       <FormStepper

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText, BottomSheet, Button, FormAmountField, useConfirm } from '../../../components';
 import { getDiscardDialogProps } from '../../../hooks/useDiscardConfirmation';
+import { useWriteError } from '../../../hooks/useWriteError';
 import { parseAmount } from '../../../utils/amounts';
 import { useWriteDisabledReason } from '../../connectivity/connectivityHooks';
 import { useFormDraft } from '../../drafts/draftHooks';
@@ -28,11 +29,13 @@ function useAcceptsTaps() {
 /**
  * Asks for a stay's total: one of `options` ({value, label, description, amount}) or a typed amount.
  * `form` holds `total_option` and `typed_total`. `onSaved` runs once `onSubmit(amount)` resolves.
+ * `conflictAction` ({label, onPress(amount)}) replaces the submit button after a conflict.
  */
 export function TotalSheet({
   form,
   options,
   submitLabel,
+  conflictAction,
   onSubmit,
   onSaved,
   onClose,
@@ -45,17 +48,18 @@ export function TotalSheet({
   const acceptsTaps = useAcceptsTaps();
   const { confirm, confirmDialog } = useConfirm();
   const { isSubmitting } = form.formState;
-  const [error, setError] = useState(null);
+  const [error, setError] = useWriteError(form);
   const { field } = useController({ control: form.control, name: 'total_option' });
   useFormDraft(form, 'total');
 
-  async function submitTotal({ total_option: selectedValue, typed_total: typedTotal }) {
+  function getAmount({ total_option: selectedValue, typed_total: typedTotal }) {
     const option = options.find(({ value }) => value === selectedValue);
+    return option?.amount ?? parseAmount(typedTotal, organisation.currency_precision);
+  }
+
+  async function submitTotal(values) {
     setError(null);
-    await onSubmit(option?.amount ?? parseAmount(typedTotal, organisation.currency_precision)).then(
-      onSaved,
-      setError,
-    );
+    await onSubmit(getAmount(values)).then(onSaved, setError);
   }
 
   async function confirmClose() {
@@ -66,12 +70,20 @@ export function TotalSheet({
   const footer = (
     <View className="gap-2" style={{ pointerEvents: acceptsTaps ? 'auto' : 'none' }}>
       <ConflictNotice error={error} onBeforeView={onClose} />
-      <Button
-        label={submitLabel}
-        loading={isSubmitting}
-        disabledReason={offlineReason}
-        onPress={form.handleSubmit(submitTotal)}
-      />
+      {error?.conflict && conflictAction ? (
+        <Button
+          label={conflictAction.label}
+          disabledReason={offlineReason}
+          onPress={form.handleSubmit((values) => conflictAction.onPress(getAmount(values)))}
+        />
+      ) : (
+        <Button
+          label={submitLabel}
+          loading={isSubmitting}
+          disabledReason={offlineReason}
+          onPress={form.handleSubmit(submitTotal)}
+        />
+      )}
     </View>
   );
 

@@ -7,6 +7,7 @@ import { ROUTES } from '../../../navigation/routes';
 import { useGuestCall } from '../../calls/useGuestCall';
 import { useDraftState } from '../../drafts/draftHooks';
 import { useToday } from '../../session/sessionHooks';
+import { useOpenBooking } from '../useOpenBooking';
 import { countStayedNights } from './actionRules';
 import { EarlyCheckOutSheet } from './EarlyCheckOutSheet';
 import { ExtendSheet } from './ExtendSheet';
@@ -44,6 +45,7 @@ function useStableCallback(callback) {
 export function useBookingActions({ onDeleted } = {}) {
   const { t } = useTranslation('bookings');
   const navigation = useNavigation();
+  const openBooking = useOpenBooking();
   const today = useToday();
   const { callGuest, callDialog } = useGuestCall();
   const { confirm, confirmDialog } = useConfirm();
@@ -84,7 +86,7 @@ export function useBookingActions({ onDeleted } = {}) {
       case 'call':
         return callGuest(booking.guest_phone);
       case 'open':
-        return navigation.navigate(ROUTES.bookingOverview, { bookingId: booking.id });
+        return openBooking(booking);
       case 'edit':
       case 'edit_notes':
         return navigation.navigate(ROUTES.bookingEditor, { bookingId: booking.id });

@@ -4,7 +4,7 @@ import { SectionList } from 'react-native';
 import { EmptyState, LIST_CONTENT_STYLE, ListRow, SectionHeader } from '../../../components';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { formatDateRange } from '../../../utils/dateFormats';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, preventWrapping } from '../../../utils/text';
 import { useToday } from '../../session/sessionHooks';
 
 const ICONS = { free: 'bed-outline', swap: 'swap-horizontal-outline', unavailable: 'ban-outline' };
@@ -15,7 +15,7 @@ function MoveOptionRow({ option, disabled, onSelect }) {
   const today = useToday();
   const { unit, kind, occupant, reason } = option;
   const details = occupant
-    ? [occupant.guest_name, formatDateRange(occupant.check_in, occupant.check_out, today)]
+    ? [occupant.guest_name, preventWrapping(formatDateRange(occupant.check_in, occupant.check_out, today))]
     : [t('move.capacity', { count: unit.max_guests }), reason && t(`move.reasons.${reason}`)];
 
   return (

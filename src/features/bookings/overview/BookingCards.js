@@ -67,7 +67,7 @@ export function BookingCards({ booking, onAction }) {
     <>
       <StayCard booking={booking} />
       <UndoNotice booking={booking} onAction={onAction} />
-      {booking.segments.length > 0 ? <SegmentsCard segments={booking.segments} /> : null}
+      {booking.segments?.length > 0 ? <SegmentsCard segments={booking.segments} /> : null}
       <Card>
         <FieldValues
           booking={booking}

@@ -30,16 +30,20 @@ function HistoryEntry({ event, isLatest }) {
   );
 }
 
-/** `events` is oldest first; the card shows the newest first. */
+/** Shows `events` newest first. They are undefined for a booking that was opened offline. */
 export function HistoryCard({ events }) {
   const { t } = useTranslation('bookings');
   return (
     <Card title={t('history.title')}>
-      <View role="list" aria-label={t('history.title')} className="gap-3">
-        {[...events].reverse().map((event, index) => (
-          <HistoryEntry key={event.id} event={event} isLatest={index === 0} />
-        ))}
-      </View>
+      {events ? (
+        <View role="list" aria-label={t('history.title')} className="gap-3">
+          {[...events].reverse().map((event, index) => (
+            <HistoryEntry key={event.id} event={event} isLatest={index === 0} />
+          ))}
+        </View>
+      ) : (
+        <AppText tone="mutedText">{t('history.offline')}</AppText>
+      )}
     </Card>
   );
 }
