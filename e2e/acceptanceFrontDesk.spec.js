@@ -1,6 +1,6 @@
-const { disconnectServer, getOfflineBanner, openTab } = require('./support/app');
+const { disconnectServer, getButton, getOfflineBanner, openTab } = require('./support/app');
 const { chooseDates, expect, listBookings, pressSave, test } = require('./support/bookingForm');
-const { getButton, getCard, getVisibleText, openBooking, openFrontDesk } = require('./support/frontDesk');
+const { getCard, getVisibleText, openBooking, openFrontDesk } = require('./support/frontDesk');
 const { getRow } = require('./support/settings');
 
 test('a stay that overlaps a booked night is refused, naming the booking', async ({

@@ -1,6 +1,7 @@
 const { Account } = require('./support/account');
+const { getButton } = require('./support/app');
 const { expect, test } = require('./support/fixtures');
-const { getButton, getRow, getTextField, openSetting } = require('./support/settings');
+const { getRow, getTextField, openSetting } = require('./support/settings');
 
 async function submitDeletion(page, confirmation) {
   await getTextField(page, 'Type your email address to confirm').fill(confirmation);

@@ -1,9 +1,8 @@
 const { API_URL } = require('./support/addresses');
-const { signInThroughPopup } = require('./support/app');
+const { getButton, pressButton, signInThroughPopup } = require('./support/app');
 const { addHotel, getDay, getNextMonthDate, openCalendar } = require('./support/calendar');
 const { expect, test } = require('./support/fixtures');
 
-const pressButton = (container, name) => container.getByRole('button', { name }).click();
 const submitBlock = (page) => pressButton(page.getByRole('dialog'), 'Block dates');
 
 async function openNewBlock(openDevice, account) {
@@ -26,7 +25,7 @@ test('a block is saved with its reason, chosen unit and note', async ({ openDevi
   await page.getByLabel('Note (optional)').fill('New boiler');
   await submitBlock(page);
 
-  await expect(page.getByRole('button', { name: /^Maintenance · Terrace .* New boiler/ })).toBeVisible();
+  await expect(getButton(page, /^Maintenance · Terrace .* New boiler/)).toBeVisible();
 });
 
 test('the dates of a block can be changed in its sheet', async ({ openDevice, owner }) => {
@@ -70,7 +69,7 @@ test('a block can be edited', async ({ openDevice, owner }) => {
   await page.getByRole('radio', { name: 'Enhancement' }).click();
   await pressButton(page, 'Save changes');
 
-  await expect(page.getByRole('button', { name: /^Enhancement · all units/ })).toBeVisible();
+  await expect(getButton(page, /^Enhancement · all units/)).toBeVisible();
 });
 
 test('a block is removed after a confirmation', async ({ openDevice, owner }) => {
@@ -149,7 +148,7 @@ test('a block cannot be saved offline', async ({ openDevice, owner }) => {
 
   await page.context().setOffline(true);
 
-  await expect(page.getByRole('dialog').getByRole('button', { name: 'Block dates' })).toBeDisabled();
+  await expect(getButton(page.getByRole('dialog'), 'Block dates')).toBeDisabled();
 });
 
 test('an unsaved block returns after the session expires', async ({ openDevice, owner }) => {

@@ -1,3 +1,4 @@
+const { getButton } = require('./support/app');
 const {
   chooseDates,
   expect,
@@ -9,7 +10,6 @@ const {
   test,
 } = require('./support/bookingForm');
 const { getDay, getNextMonthDate } = require('./support/calendar');
-const { getButton } = require('./support/frontDesk');
 
 function addNextMonthStay(owner, unit) {
   return owner.addBooking(unit, {

@@ -1,7 +1,7 @@
 const { API_URL } = require('./support/addresses');
-const { disconnectServer, openTab, selectScope } = require('./support/app');
+const { disconnectServer, getButton, openTab, selectScope } = require('./support/app');
 const { expect, getFeedRow, saveBooking, test } = require('./support/bookingForm');
-const { getButton, getSegment } = require('./support/frontDesk');
+const { getSegment } = require('./support/frontDesk');
 
 // One page more than the feed keeps live.
 const LONG_FEED_ROW_COUNT = 160;

@@ -1,3 +1,4 @@
+const { getButton } = require('./support/app');
 const {
   chooseDates,
   chooseOption,
@@ -12,7 +13,7 @@ const {
   saveBooking,
   test,
 } = require('./support/bookingForm');
-const { chooseMenuAction, getButton, openBooking } = require('./support/frontDesk');
+const { chooseMenuAction, openBooking } = require('./support/frontDesk');
 
 test('a new booking saves every field and opens its detail', async ({ owner, property, openFilledForm }) => {
   const page = await openFilledForm();

@@ -1,7 +1,7 @@
+const { getButton } = require('./support/app');
 const {
   chooseMenuAction,
   expect,
-  getButton,
   getCard,
   getField,
   getHistoryEntries,

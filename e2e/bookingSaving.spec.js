@@ -1,5 +1,5 @@
 const { API_URL } = require('./support/addresses');
-const { signInThroughPopup } = require('./support/app');
+const { getButton, signInThroughPopup } = require('./support/app');
 const {
   expect,
   getInput,
@@ -9,7 +9,6 @@ const {
   saveBooking,
   test,
 } = require('./support/bookingForm');
-const { getButton } = require('./support/frontDesk');
 
 /** Presses Save so that the server handles the request but the app gets no response. */
 async function saveWithLostResponse(page) {

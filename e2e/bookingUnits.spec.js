@@ -1,3 +1,4 @@
+const { getButton } = require('./support/app');
 const {
   chooseDates,
   chooseOption,
@@ -10,7 +11,6 @@ const {
   saveBooking,
   test,
 } = require('./support/bookingForm');
-const { getButton } = require('./support/frontDesk');
 
 const VILLA = { name: 'Villa Azul', unitNames: ['Whole villa'] };
 

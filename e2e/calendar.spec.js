@@ -1,10 +1,10 @@
-const { disconnectServer, openTab } = require('./support/app');
+const { disconnectServer, getButton, openTab, pressButton } = require('./support/app');
 const { dragOverDays, getDay, getNextMonthDate, openCalendar } = require('./support/calendar');
 const { expect, test } = require('./support/fixtures');
 
 async function openNextMonth(openDevice, account) {
   const page = await openCalendar(openDevice, account);
-  await page.getByRole('button', { name: 'Next month' }).click();
+  await pressButton(page, 'Next month');
   await expect(getDay(page, 28)).toBeVisible();
   return page;
 }
@@ -40,7 +40,7 @@ test('in all properties the month asks for a property', async ({ openDevice, own
   const page = await openCalendar(openDevice, owner);
 
   await expect(page.getByRole('heading', { name: 'Choose a property' })).toBeVisible();
-  await page.getByRole('button', { name: /Villa Azul/ }).click();
+  await pressButton(page, /Villa Azul/);
 
   await expect(page.getByRole('heading', { name: 'Blocks this month' })).toBeVisible();
 });
@@ -51,12 +51,9 @@ test('a long press and drag blocks the nights under the finger', async ({ openDe
 
   await dragOverDays(page, 10, 19);
   await page.mouse.up();
-  await page
-    .getByRole('dialog', { name: 'Block 10 nights' })
-    .getByRole('button', { name: 'Block dates' })
-    .click();
+  await pressButton(page.getByRole('dialog', { name: 'Block 10 nights' }), 'Block dates');
 
-  await expect(page.getByRole('button', { name: /^Owner stay · all units 10–20 / })).toBeVisible();
+  await expect(getButton(page, /^Owner stay · all units 10–20 /)).toBeVisible();
 });
 
 test('a long press on one day opens only the block sheet', async ({ openDevice, owner }) => {
@@ -76,10 +73,7 @@ test('a day lists its stays, and a stay opens its booking', async ({ openDevice,
   const page = await openNextMonth(openDevice, owner);
 
   await getDay(page, 11).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /Amelia Hart/ })
-    .click();
+  await pressButton(page.getByRole('dialog'), /Amelia Hart/);
 
   await expect(page.getByRole('heading', { name: `Booking ${booking.reference}` })).toBeVisible();
 });
@@ -89,9 +83,9 @@ test('a day starts a booking for its night', async ({ openDevice, owner }) => {
   const page = await openNextMonth(openDevice, owner);
 
   await getDay(page, 11).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'New booking' }).click();
+  await pressButton(page.getByRole('dialog'), 'New booking');
 
-  await expect(page.getByRole('button', { name: /^Check-in, \w+ 11 / })).toBeVisible();
+  await expect(getButton(page, /^Check-in, \w+ 11 /)).toBeVisible();
 });
 
 test('a day blocks its night', async ({ openDevice, owner }) => {
@@ -99,8 +93,8 @@ test('a day blocks its night', async ({ openDevice, owner }) => {
   const page = await openNextMonth(openDevice, owner);
 
   await getDay(page, 11).click();
-  await page.getByRole('button', { name: 'Block night' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Block dates' }).click();
+  await pressButton(page, 'Block night');
+  await pressButton(page.getByRole('dialog'), 'Block dates');
 
   await expect(getDay(page, 11)).toContainText('Blocked');
 });
@@ -110,10 +104,10 @@ test('a new block appears on a second device', async ({ openDevice, owner }) => 
   const staffPage = await openCalendar(openDevice, await owner.addMember({ properties: [property] }));
   const ownerPage = await openCalendar(openDevice, owner);
 
-  await ownerPage.getByRole('button', { name: 'Block dates' }).click();
-  await ownerPage.getByRole('dialog').getByRole('button', { name: 'Block dates' }).click();
+  await pressButton(ownerPage, 'Block dates');
+  await pressButton(ownerPage.getByRole('dialog'), 'Block dates');
 
-  await expect(staffPage.getByRole('button', { name: /, Today/ })).toContainText('Blocked');
+  await expect(getButton(staffPage, /, Today/)).toContainText('Blocked');
 });
 
 test('a month that never loaded says that the app is offline', async ({ openDevice, owner }) => {
@@ -123,8 +117,8 @@ test('a month that never loaded says that the app is offline', async ({ openDevi
   await expect(getDay(page, 28)).toBeVisible();
 
   await disconnectServer(page);
-  await page.getByRole('button', { name: 'Next month' }).click();
+  await pressButton(page, 'Next month');
 
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
   await expect(getDay(page, 28)).toBeHidden();
 });

@@ -1,7 +1,7 @@
 const { openRevenueHistory } = require('./support/analytics');
-const { openTab, signInThroughPopup } = require('./support/app');
+const { getButton, openTab, signInThroughPopup } = require('./support/app');
 const { getFeedRow, getInput, pressSave, saveBooking } = require('./support/bookingForm');
-const { getButton, getVisibleText } = require('./support/frontDesk');
+const { getVisibleText } = require('./support/frontDesk');
 const { expect, fillSampleBooking, OWNER_EMAIL, test } = require('./support/standIn');
 
 // Longer than the app's request timeout of 15 s.

@@ -1,12 +1,5 @@
-const {
-  expect,
-  getButton,
-  getCard,
-  getHistoryEntries,
-  getSegment,
-  openBooking,
-  test,
-} = require('./support/frontDesk');
+const { getButton } = require('./support/app');
+const { expect, getCard, getHistoryEntries, getSegment, openBooking, test } = require('./support/frontDesk');
 
 test('a guest who arrives after midnight can be checked in', async ({ addStay, openDesk }) => {
   await addStay({ from: -1, to: 0 });

@@ -1,4 +1,5 @@
-const { expect, getButton, getCard, getSegment, getVisibleText, test } = require('./support/frontDesk');
+const { getButton } = require('./support/app');
+const { expect, getCard, getSegment, getVisibleText, test } = require('./support/frontDesk');
 
 test('each segment counts its guests', async ({ addStay, openDesk }) => {
   await addStay();

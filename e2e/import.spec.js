@@ -1,14 +1,13 @@
+const { getButton, pressButton } = require('./support/app');
 const {
   AMELIA_ROW,
   HEADER,
   IMPORTS_URL,
   chooseFile,
   expect,
-  getButton,
   getHeading,
   listBookings,
   openImport,
-  pressButton,
   submitImport,
   test,
 } = require('./support/imports');

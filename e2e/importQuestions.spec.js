@@ -1,12 +1,5 @@
-const {
-  AMELIA_ROW,
-  HEADER,
-  chooseOption,
-  expect,
-  getHeading,
-  pressButton,
-  test,
-} = require('./support/imports');
+const { pressButton } = require('./support/app');
+const { AMELIA_ROW, HEADER, chooseOption, expect, getHeading, test } = require('./support/imports');
 
 const AMBIGUOUS_DATE_ROW = 'Amelia Hart,Garden,03/04/2040,04/04/2040,2,900';
 

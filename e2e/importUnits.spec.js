@@ -1,13 +1,5 @@
-const {
-  AMELIA_ROW,
-  HEADER,
-  addNewUnits,
-  expect,
-  getButton,
-  getHeading,
-  pressButton,
-  test,
-} = require('./support/imports');
+const { getButton, pressButton } = require('./support/app');
+const { AMELIA_ROW, HEADER, addNewUnits, expect, getHeading, test } = require('./support/imports');
 
 const DOUBLE_ROWS = ['Amelia Hart', 'Jonas Weber'].map(
   (name) => `${name},Double,2040-03-04,2040-03-07,2,900`,

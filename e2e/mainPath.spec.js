@@ -1,7 +1,7 @@
 const { createEmail } = require('./support/account');
-const { openTab, signInThroughPopup } = require('./support/app');
+const { getButton, openTab, signInThroughPopup } = require('./support/app');
 const { chooseOption, fillGuest, openNewBookingForm, saveBooking } = require('./support/bookingForm');
-const { expect, getButton, getCard, getSegment, openFrontDesk, test } = require('./support/frontDesk');
+const { expect, getCard, getSegment, openFrontDesk, test } = require('./support/frontDesk');
 const { getTonightCard } = require('./support/analytics');
 const { onboardOwner } = require('./support/settings');
 const { getDaytimeTimezone } = require('./support/timezones');

@@ -1,6 +1,7 @@
 const { Account } = require('./support/account');
+const { getButton } = require('./support/app');
 const { expect, test } = require('./support/fixtures');
-const { getButton, selectOption, submitOrganisation } = require('./support/settings');
+const { selectOption, submitOrganisation } = require('./support/settings');
 
 test('creating an organisation leads to the first property', async ({ openDevice }) => {
   const page = await openDevice(await Account.signIn());

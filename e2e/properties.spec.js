@@ -1,8 +1,8 @@
+const { getButton } = require('./support/app');
 const { expect, test } = require('./support/fixtures');
 const {
   confirmDialog,
   failNextResponse,
-  getButton,
   getRow,
   getTextField,
   openProperty,

@@ -1,6 +1,6 @@
 const { API_URL } = require('./support/addresses');
-const { disconnectServer, getOfflineBanner, reconnectServer } = require('./support/app');
-const { expect, getButton, getCard, openFrontDesk, test } = require('./support/frontDesk');
+const { disconnectServer, getButton, getOfflineBanner, reconnectServer } = require('./support/app');
+const { expect, getCard, openFrontDesk, test } = require('./support/frontDesk');
 
 // Covers several of the app's polling intervals of 10 s.
 const POLLING_OPTIONS = { timeout: 35_000 };

@@ -1,8 +1,7 @@
-const { openTab } = require('./support/app');
+const { getButton, openTab } = require('./support/app');
 const { expect, test } = require('./support/fixtures');
 const {
   confirmDialog,
-  getButton,
   getRow,
   getTextField,
   openSetting,

@@ -1,7 +1,7 @@
 const { openRevenueHistory, selectSegment } = require('./support/analytics');
-const { openTab } = require('./support/app');
+const { getButton, openTab } = require('./support/app');
 const { getInput, openEditForm, saveBooking } = require('./support/bookingForm');
-const { getButton, getCard, getField, getSegment, openFrontDesk } = require('./support/frontDesk');
+const { getCard, getField, getSegment, openFrontDesk } = require('./support/frontDesk');
 const { expect, test } = require('./support/standIn');
 
 test('the stand-in serves Revenue history', async ({ page }) => {

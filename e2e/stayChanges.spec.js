@@ -1,8 +1,8 @@
+const { getButton } = require('./support/app');
 const { chooseOption, saveBooking } = require('./support/bookingForm');
 const {
   chooseMenuAction,
   expect,
-  getButton,
   getCard,
   getField,
   getHistoryEntries,

@@ -1,6 +1,7 @@
 const { Account, createEmail } = require('./support/account');
+const { getButton } = require('./support/app');
 const { expect, test } = require('./support/fixtures');
-const { confirmDialog, getButton, getRow, getTextField, openSetting } = require('./support/settings');
+const { confirmDialog, getRow, getTextField, openSetting } = require('./support/settings');
 
 async function addInvitation(owner) {
   const email = createEmail();

@@ -1,4 +1,4 @@
-const { disconnectServer } = require('./support/app');
+const { disconnectServer, getButton, pressButton } = require('./support/app');
 const { addHotel, getDay, getNextMonthDate, openCalendar, scrollTimeline } = require('./support/calendar');
 const { expect, test } = require('./support/fixtures');
 
@@ -51,7 +51,7 @@ test('all properties are listed by name', async ({ openDevice, owner }) => {
 test('a property without units leads to adding them', async ({ openDevice, owner }) => {
   await owner.addProperty({ unitNames: [] });
   const page = await openTimeline(openDevice, owner);
-  await page.getByRole('button', { name: 'Add units' }).click();
+  await pressButton(page, 'Add units');
   await expect(page.getByRole('heading', { name: 'Add units' })).toBeVisible();
 });
 
@@ -69,7 +69,7 @@ test('the position is kept while a booking is open', async ({ openDevice, owner 
   const page = await openTimeline(openDevice, owner);
 
   await getBar(page, 'Amelia Hart').click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Back');
 
   await expect(getBar(page, 'Amelia Hart')).toBeInViewport();
 });
@@ -96,14 +96,14 @@ test('a free night starts a booking for its unit and date', async ({ openDevice,
   await expect(
     page.getByRole('button', { name: new RegExp(`^Check-in, \\w+ ${Number(date.slice(8))} `) }),
   ).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Unit, Terrace/ })).toBeVisible();
+  await expect(getButton(page, /^Unit, Terrace/)).toBeVisible();
 });
 
 test('the floating button starts a booking', async ({ openDevice, owner }) => {
   await owner.addProperty();
   const page = await openTimeline(openDevice, owner);
 
-  await page.getByRole('button', { name: 'New booking' }).click();
+  await pressButton(page, 'New booking');
 
   await expect(page.getByRole('heading', { name: 'New booking' })).toBeVisible();
 });
@@ -151,8 +151,9 @@ test('the month button goes to a chosen date', async ({ openDevice, owner }) => 
   await expect(getBar(page, 'Terrace')).toBeInViewport();
   await scrollTimeline(page, { left: DAY_WIDTH });
 
-  await page.getByRole('button', { name: /Go to a date$/ }).click();
-  await page.getByRole('button', { name: 'Next month' }).click();
+  const monthName = new Date(owner.getDate()).toLocaleDateString('en', { month: 'long', timeZone: 'UTC' });
+  await pressButton(page, new RegExp(`^${monthName} .*Go to a date$`));
+  await pressButton(page, 'Next month');
   await getDay(page, 25).click();
 
   await expect(getBar(page, 'Amelia Hart')).toBeInViewport();
@@ -164,7 +165,7 @@ test('a button leads back to today', async ({ openDevice, owner }) => {
   await expect(getBar(page, 'Garden')).toBeInViewport();
   await scrollTimeline(page, { left: 200 * DAY_WIDTH });
 
-  await page.getByRole('button', { name: 'Back to today' }).click();
+  await pressButton(page, 'Back to today');
 
   await expect(getDateHeading(page, owner.getDate(0))).toBeInViewport();
 });

@@ -1,11 +1,9 @@
 const { API_URL } = require('../support/addresses');
-const { openTab } = require('../support/app');
+const { openTab, pressButton } = require('../support/app');
 const { addHotel, dragOverDays, getDay, openCalendar, scrollTimeline } = require('../support/calendar');
 const { captureScreen, expect, test } = require('../support/screenshots');
 
 const LONG_NAME = 'Maria Guadalupe de los Santos Fernández-Villanueva y Montenegro '.repeat(2).slice(0, 100);
-
-const pressButton = (container, name) => container.getByRole('button', { name }).click();
 
 test('month and block sheet', async ({ openDevice, demoOwner }) => {
   const page = await openCalendar(openDevice, demoOwner);

@@ -1,8 +1,7 @@
-const { openTab } = require('../support/app');
+const { getButton, openTab } = require('../support/app');
 const {
   chooseMenuAction,
   expect,
-  getButton,
   getCard,
   getSegment,
   openBooking,

@@ -1,3 +1,4 @@
+const { getButton, pressButton } = require('../support/app');
 const {
   HEADER,
   IMPORTS_URL,
@@ -5,10 +6,8 @@ const {
   chooseFile,
   chooseOption,
   expect,
-  getButton,
   getHeading,
   openImport,
-  pressButton,
   submitImport,
   test,
 } = require('../support/imports');

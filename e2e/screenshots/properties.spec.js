@@ -1,7 +1,7 @@
+const { getButton } = require('../support/app');
 const { captureScreen, expect, test } = require('../support/screenshots');
 const {
   confirmDialog,
-  getButton,
   getRow,
   getTextField,
   openProperty,

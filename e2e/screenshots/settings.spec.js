@@ -1,8 +1,8 @@
 const { Account, createEmail } = require('../support/account');
 const { API_URL } = require('../support/addresses');
-const { openTab } = require('../support/app');
+const { getButton, openTab } = require('../support/app');
 const { captureScreen, expect, test } = require('../support/screenshots');
-const { getButton, getRow, getTextField, openSetting } = require('../support/settings');
+const { getRow, getTextField, openSetting } = require('../support/settings');
 
 const LONG_NAME =
   'The Most Serene Estate of the Oliveiras and Laranjeiras above the Western Cliffs of Ponta da Piedade';

@@ -1,6 +1,15 @@
 const { SIGN_IN_CODE } = require('./account');
 const { API_URL } = require('./addresses');
 
+/** A string `name` must match in full. */
+function getButton(container, name) {
+  return container.getByRole('button', { name, exact: true });
+}
+
+function pressButton(container, name) {
+  return getButton(container, name).click();
+}
+
 /** Signs in from the sign-in screen, through the server's own page. */
 async function signInThroughPopup(page, email) {
   const button = page.getByRole('button', { name: 'Sign in with email' });
@@ -43,9 +52,11 @@ function getOfflineBanner(page) {
 
 module.exports = {
   disconnectServer,
+  getButton,
   getOfflineBanner,
   getScopeSwitcher,
   openTab,
+  pressButton,
   reconnectServer,
   selectScope,
   signInThroughPopup,

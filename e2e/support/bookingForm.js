@@ -1,5 +1,5 @@
-const { openTab } = require('./app');
-const { expect, getButton, test: baseTest } = require('./frontDesk');
+const { getButton, openTab } = require('./app');
+const { expect, test: baseTest } = require('./frontDesk');
 
 const DAY_FORMAT = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',

@@ -1,9 +1,5 @@
-const { openTab } = require('./app');
+const { getButton, openTab } = require('./app');
 const { test: baseTest, expect } = require('./fixtures');
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 function getCard(page, guestName = 'Amelia Hart') {
   return page.getByRole('listitem').filter({ hasText: guestName });
@@ -64,7 +60,6 @@ const test = baseTest.extend({
 module.exports = {
   chooseMenuAction,
   expect,
-  getButton,
   getCard,
   getField,
   getHistoryEntries,

@@ -1,12 +1,10 @@
-const { openTab } = require('./app');
+const { openTab, pressButton } = require('./app');
 const { expect, test: baseTest } = require('./fixtures');
 
 const IMPORTS_URL = '**/imports';
 const HEADER = 'Guest,Room,Check-in,Check-out,Adults,Total';
 const AMELIA_ROW = 'Amelia Hart,Garden,2040-03-04,2040-03-07,2,900';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
-const pressButton = (scope, name) => getButton(scope, name).click();
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 async function openImport(page) {
@@ -72,11 +70,9 @@ module.exports = {
   chooseFile,
   chooseOption,
   expect,
-  getButton,
   getHeading,
   listBookings,
   openImport,
-  pressButton,
   submitImport,
   test,
 };

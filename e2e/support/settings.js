@@ -1,7 +1,6 @@
 const { API_URL } = require('./addresses');
-const { openTab } = require('./app');
+const { getButton, openTab } = require('./app');
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getTextField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /** A list row, whose accessible name contains its title and subtitle. */
@@ -76,7 +75,6 @@ function failNextResponse(page, path) {
 module.exports = {
   confirmDialog,
   failNextResponse,
-  getButton,
   getRow,
   getTextField,
   onboardOwner,
