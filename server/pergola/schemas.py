@@ -13,10 +13,12 @@ from pydantic import (
     EmailStr,
     Field,
     StringConstraints,
+    model_validator,
 )
 from pydantic_core import PydanticCustomError
 
 from pergola.dates import MAX_DATE, MIN_DATE
+from pergola.errors import FieldError
 from pergola.money import MAX_PRECISION, round_amount
 
 ISO_DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}")
@@ -35,6 +37,18 @@ class RequestModel(BaseModel):
 
     model_config = ConfigDict(extra="forbid")
 
+    @model_validator(mode="before")
+    @classmethod
+    def replace_nulls_with_defaults(cls, body: object) -> object:
+        """Give a null optional field its default. A PATCH field's default is null too."""
+        if not isinstance(body, dict):
+            return body
+        return body | {
+            name: field.get_default(call_default_factory=True)
+            for name, field in cls.model_fields.items()
+            if name in body and body[name] is None and not field.is_required()
+        }
+
 
 class ResponseModel(BaseModel):
     model_config = ConfigDict(
@@ -52,6 +66,14 @@ def create_omittable_field() -> Any:  # noqa: ANN401
     Read such fields with `model_dump(exclude_unset=True)`.
     """
     return Field(default_factory=lambda: None)
+
+
+def require_unchanged(field: str, requested_value: object, current_value: object) -> None:
+    """Check a field that only a create sets. A PATCH may repeat it, but cannot change it."""
+    if requested_value not in (None, current_value):
+        raise FieldError(
+            field, "read_only", f"{field} ({current_value}) cannot change to {requested_value}"
+        )
 
 
 def require_iso_date(value: object) -> object:
@@ -91,6 +113,8 @@ def refuse_characters(pattern: re.Pattern[str]) -> AfterValidator:
     return AfterValidator(validate_text)
 
 
+EMPTY_WHEN_NULL = BeforeValidator(lambda value: "" if value is None else value)
+
 CalendarDate = Annotated[
     date, BeforeValidator(require_iso_date), AfterValidator(require_supported_date)
 ]
@@ -98,6 +122,7 @@ SingleLineText = Annotated[
     str,
     StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH),
     refuse_characters(CONTROL_CHARACTER_PATTERN),
+    EMPTY_WHEN_NULL,
 ]
 Name = Annotated[
     str,
@@ -108,6 +133,7 @@ Note = Annotated[
     str,
     StringConstraints(strip_whitespace=True, max_length=MAX_NOTE_LENGTH),
     refuse_characters(CONTROL_CHARACTER_EXCEPT_WHITESPACE_PATTERN),
+    EMPTY_WHEN_NULL,
 ]
 EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email)]
 # The currency's decimals are checked by `money.validate_precision`.

@@ -2,7 +2,7 @@
 
 import secrets
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, and_, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +15,18 @@ from pergola.config import Settings
 from pergola.database import SessionFactory
 from pergola.dates import get_now
 from pergola.errors import ApiError, UnauthorizedError
+
+
+class RefreshRefusedError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("refresh_refused", "refresh_token is unknown, expired or revoked")
+
+
+def match_token(settings: Settings, refresh_token: str) -> ColumnElement[bool]:
+    return and_(
+        RefreshToken.token_hash == compute_hmac(settings, "refresh_token", refresh_token),
+        RefreshToken.expires_at > get_now(),
+    )
 
 
 def build_token_pair(settings: Settings, family: TokenFamily, refresh_token: str) -> TokenPair:
@@ -82,10 +94,7 @@ async def rotate_refresh_token(
         result = await session.execute(
             select(TokenFamily, RefreshToken.generation)
             .join(RefreshToken)
-            .where(
-                RefreshToken.token_hash == compute_hmac(settings, "refresh_token", refresh_token),
-                RefreshToken.expires_at > get_now(),
-            )
+            .where(match_token(settings, refresh_token))
             .with_for_update(of=TokenFamily)
         )
         if row := result.one_or_none():
@@ -96,15 +105,16 @@ async def rotate_refresh_token(
             if generation + 1 == family.latest_generation:
                 return build_token_pair(settings, family, successor)
             await session.delete(family)
-    raise UnauthorizedError("refresh_refused", "refresh_token is unknown, expired or revoked")
+    raise RefreshRefusedError
 
 
 async def revoke_token_family(
     session: AsyncSession, *, settings: Settings, refresh_token: str
 ) -> None:
-    await session.execute(
-        delete(TokenFamily).where(
-            TokenFamily.id == RefreshToken.family_id,
-            RefreshToken.token_hash == compute_hmac(settings, "refresh_token", refresh_token),
-        )
+    family_id = await session.scalar(
+        delete(TokenFamily)
+        .where(TokenFamily.id == RefreshToken.family_id, match_token(settings, refresh_token))
+        .returning(TokenFamily.id)
     )
+    if family_id is None:
+        raise RefreshRefusedError

@@ -29,6 +29,7 @@ class BlockCreate(RequestModel):
 
 
 class BlockUpdate(RequestModel):
+    property_id: UUID | None = Field(None, description="Cannot change.")
     unit_ids: UnitIds = create_omittable_field()
     start_date: CalendarDate = create_omittable_field()
     end_date: CalendarDate = create_omittable_field()

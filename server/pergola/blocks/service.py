@@ -9,7 +9,7 @@ from pergola.access import Caller
 from pergola.blocks.models import Block
 from pergola.blocks.nights import list_block_nights
 from pergola.blocks.schemas import BlockCreate, BlockUpdate
-from pergola.errors import ConflictError, NotFoundError
+from pergola.errors import ConflictError
 from pergola.events.publisher import Change, publish_change
 from pergola.idempotency import insert_once
 from pergola.inventory.conflicts import describe_block
@@ -19,6 +19,7 @@ from pergola.inventory.models import UnitNight
 from pergola.inventory.nights import replace_nights
 from pergola.inventory.units import load_requested_unit
 from pergola.properties.models import Property, Unit
+from pergola.schemas import require_unchanged
 
 MAX_BLOCK_NIGHTS = 366
 
@@ -56,11 +57,13 @@ async def update_block(
     session: AsyncSession, caller: Caller, *, block_id: UUID, body: BlockUpdate
 ) -> None:
     block = await lock_record(session, caller, Block, block_id)
+    require_unchanged("property_id", body.property_id, block.property_id)
     validate_dates(body.start_date or block.start_date, body.end_date or block.end_date)
     property_unit_ids = await load_unit_ids(
         session, caller, block.property_id, required_ids=body.unit_ids
     )
-    for name, value in body.model_dump(exclude_unset=True, exclude={"unit_ids"}).items():
+    values = body.model_dump(exclude_unset=True, exclude={"property_id", "unit_ids"})
+    for name, value in values.items():
         setattr(block, name, value)
 
     added_blocks = []
@@ -117,10 +120,10 @@ async def load_unit_ids(
 ) -> set[UUID]:
     """Return the ids of all the property's units, which must include `required_ids`."""
     unit_ids = set(await session.scalars(select(Unit.id).where(Unit.property_id == property_id)))
-    if unknown_ids := (required_ids or set()) - unit_ids:
-        # A unit of an unassigned property is a 403, as everywhere else.
-        await load_requested_unit(session, caller=caller, unit_id=min(unknown_ids))
-        raise NotFoundError("unit", min(unknown_ids))
+    for unit_id in sorted((required_ids or set()) - unit_ids):
+        await load_requested_unit(
+            session, caller=caller, unit_id=unit_id, property_id=property_id, field="unit_ids"
+        )
     return unit_ids
 
 

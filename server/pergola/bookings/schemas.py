@@ -70,6 +70,7 @@ class BookingUpdate(RequestModel):
     check_out: CalendarDate = create_omittable_field()
     room_revenue: Amount = create_omittable_field()
     channel: Channel = create_omittable_field()
+    status: BookingStatus | None = Field(None, description="Only a transition can change it.")
     notes: Note = create_omittable_field()
 
 

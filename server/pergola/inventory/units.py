@@ -1,4 +1,4 @@
-"""Reads and checks the units that a booking uses."""
+"""Reads and checks the units that a booking or block uses."""
 
 from collections.abc import Collection
 from typing import NamedTuple
@@ -33,7 +33,12 @@ async def load_units(session: AsyncSession, unit_ids: Collection[UUID]) -> dict[
 
 
 async def load_requested_unit(
-    session: AsyncSession, *, caller: Caller, unit_id: UUID, property_id: UUID | None = None
+    session: AsyncSession,
+    *,
+    caller: Caller,
+    unit_id: UUID,
+    property_id: UUID | None = None,
+    field: str = "unit_id",
 ) -> UnitRow:
     """Return a unit that `caller` may access and that, if `property_id` is given, belongs to it."""
     unit = (await load_units(session, [unit_id])).get(unit_id)
@@ -42,8 +47,8 @@ async def load_requested_unit(
     caller.require_record_access("unit", unit_id, unit.property_id)
     if property_id not in {None, unit.property_id}:
         raise FieldError(
-            "unit_id",
+            field,
             "property_mismatch",
-            f"unit_id ({unit_id}) must belong to property_id ({property_id})",
+            f"{field} ({unit_id}) must belong to property_id ({property_id})",
         )
     return unit

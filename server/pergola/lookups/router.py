@@ -2,7 +2,7 @@ from fastapi import APIRouter, Depends
 
 from pergola.auth.access_tokens import get_user_subject
 from pergola.lookups import service
-from pergola.lookups.schemas import Country, Currency, Timezone
+from pergola.lookups.schemas import Currency, Timezone
 from pergola.schemas import ItemList
 
 router = APIRouter(tags=["lookups"], dependencies=[Depends(get_user_subject)])
@@ -16,8 +16,3 @@ async def list_currencies() -> ItemList[Currency]:
 @router.get("/timezones")
 async def list_timezones() -> ItemList[Timezone]:
     return ItemList(items=service.list_timezones())
-
-
-@router.get("/countries")
-async def list_countries() -> ItemList[Country]:
-    return ItemList(items=service.list_countries())

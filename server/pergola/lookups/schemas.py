@@ -14,9 +14,3 @@ class Timezone(ResponseModel):
     name: str = Field(examples=["Europe/Lisbon"])
     country_name: str = Field(description="Empty for UTC.")
     utc_offset: str = Field(description="The current offset.", examples=["+05:30"])
-
-
-class Country(ResponseModel):
-    code: str
-    name: str
-    calling_code: int

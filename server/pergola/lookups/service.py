@@ -4,13 +4,11 @@ from functools import cache
 from importlib.resources import files
 from zoneinfo import ZoneInfo
 
-import phonenumbers
-from anyascii import anyascii
 from babel import Locale
 from babel.numbers import get_currency_name, get_currency_symbol
 
 from pergola.dates import get_now
-from pergola.lookups.schemas import Country, Currency, Timezone
+from pergola.lookups.schemas import Currency, Timezone
 from pergola.money import CURRENCY_PRECISIONS
 
 ENGLISH = Locale("en")
@@ -27,19 +25,6 @@ def list_currencies() -> list[Currency]:
         )
         for code, precision in sorted(CURRENCY_PRECISIONS.items())
     ]
-
-
-@cache
-def list_countries() -> list[Country]:
-    countries = (
-        Country(
-            code=code,
-            name=ENGLISH.territories[code],
-            calling_code=phonenumbers.country_code_for_region(code),
-        )
-        for code in phonenumbers.SUPPORTED_REGIONS
-    )
-    return sorted(countries, key=lambda country: anyascii(country.name))
 
 
 @cache

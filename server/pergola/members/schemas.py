@@ -24,6 +24,7 @@ class MemberCreate(RequestModel):
 
 
 class MemberUpdate(RequestModel):
+    email: EmailAddress | None = Field(None, description="Cannot change.")
     role: MemberRole = create_omittable_field()
     property_ids: PropertyIds = create_omittable_field()
 

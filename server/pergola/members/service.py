@@ -12,6 +12,7 @@ from pergola.errors import ConflictError, NotFoundError
 from pergola.events.publisher import Change, publish_change
 from pergola.members.models import Member, MemberRole, MemberStatus
 from pergola.members.schemas import MemberResponse, MemberUpdate
+from pergola.schemas import require_unchanged
 
 IS_ACTIVE = Member.status == MemberStatus.ACTIVE
 IS_ACTIVE_OWNER = and_(IS_ACTIVE, Member.role == MemberRole.OWNER)
@@ -78,6 +79,7 @@ async def update_member(
     session: AsyncSession, *, caller: Caller, member_id: UUID, body: MemberUpdate
 ) -> MemberResponse:
     member = await load_member(session, caller=caller, member_id=member_id)
+    require_unchanged("email", body.email, member.email)
     changes = body.model_dump(exclude_unset=True)
     current_property_ids = caller.org_property_ids.intersection(member.property_ids)
     member.role = changes.get("role", member.role)

@@ -38,6 +38,7 @@ class UnitBatchCreate(RequestModel):
 
 
 class UnitUpdate(RequestModel):
+    property_id: UUID | None = Field(None, description="Cannot change.")
     name: Name = create_omittable_field()
     max_guests: MaxGuests = create_omittable_field()
     active: bool = create_omittable_field()

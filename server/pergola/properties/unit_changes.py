@@ -14,15 +14,17 @@ from pergola.properties import guards
 from pergola.properties.models import Property, Unit
 from pergola.properties.schemas import UnitUpdate
 from pergola.properties.unit_names import load_folded_names, require_unused_name
+from pergola.schemas import require_unchanged
 
 
 async def update_unit(
     session: AsyncSession, caller: Caller, *, unit_id: UUID, body: UnitUpdate
 ) -> None:
     unit = await lock_record(session, caller, Unit, unit_id)
+    require_unchanged("property_id", body.property_id, unit.property_id)
     changes = {
         name: value
-        for name, value in body.model_dump(exclude_unset=True).items()
+        for name, value in body.model_dump(exclude_unset=True, exclude={"property_id"}).items()
         if value != getattr(unit, name)
     }
     if "name" in changes:

@@ -77,7 +77,11 @@ async def test_logout_keeps_other_devices_signed_in(sign_in, tokens):
     assert (await sign_in.refresh_tokens(tokens)).status_code == 200
 
 
-async def test_logout_can_be_repeated(sign_in, tokens):
+async def test_logout_with_a_revoked_token_is_a_401(sign_in, tokens):
     await log_out(sign_in, tokens)
 
+    assert (await log_out(sign_in, tokens)).status_code == 401
+
+
+async def test_logout_with_a_current_token_is_a_204(sign_in, tokens):
     assert (await log_out(sign_in, tokens)).status_code == 204

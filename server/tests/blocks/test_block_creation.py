@@ -110,10 +110,12 @@ async def test_invalid_value_names_its_field(owner, hotel, fields, expected):
     assert read_json(response, 422)["fields"] == expected
 
 
-async def test_unit_of_another_property_is_not_found(owner, unit):
+async def test_unit_must_belong_to_the_property(owner, unit):
     villa = await create_property(owner)
 
-    assert (await owner.post("/blocks", json=build_block(villa, [unit]))).status_code == 404
+    response = await owner.post("/blocks", json=build_block(villa, [unit]))
+
+    assert read_json(response, 422)["fields"] == {"unit_ids": "property_mismatch"}
 
 
 @pytest.mark.parametrize(("is_assigned", "expected"), [(True, 201), (False, 403)])

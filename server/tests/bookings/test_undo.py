@@ -12,6 +12,7 @@ from tests.bookings.api_calls import (
     read_conflict_id,
     read_error_code,
     send_edit,
+    send_move,
     send_undo,
 )
 from tests.factories import create_booking, read_json, transition_booking
@@ -114,3 +115,14 @@ async def test_undoing_a_cancellation_checks_the_unit_again(owner, unit, unit_fi
     read_json(await owner.patch(f"/units/{unit['id']}", json=unit_fields))
 
     assert read_error_code(await send_undo(owner, booking)) == expected
+
+
+async def test_undoing_a_check_out_is_refused_once_the_planned_unit_is_deleted(
+    owner, unit, other_unit
+):
+    booking = await create_in_house(owner, unit, **build_dates(8, 15))
+    read_json(await send_move(owner, booking, other_unit, from_date="2027-03-13"))
+    booking = await transition_booking(owner, booking, "completed")
+    (await owner.delete(f"/units/{other_unit['id']}")).raise_for_status()
+
+    assert read_error_code(await send_undo(owner, booking)) == "undo_unavailable"

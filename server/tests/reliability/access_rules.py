@@ -56,7 +56,6 @@ RULES = {
     "GET /me/deletion-plan": Rule(USER),
     "GET /currencies": Rule(USER),
     "GET /timezones": Rule(USER),
-    "GET /countries": Rule(USER),
     "GET /orgs": Rule(USER),
     "POST /orgs": Rule(
         USER, body={"id": "<new_org_id>", "name": "Sol", "currency": "EUR", "timezone": "UTC"}

@@ -110,3 +110,24 @@ async def test_gbv_follows_an_edited_check_in_and_amount(owner, unit):
     months = (await get_monthly_revenue(owner))["months"]
 
     assert [month["gbv"] for month in months[2:4]] == ["0.00", "250.00"]
+
+
+async def test_gbv_follows_a_booking_to_another_property(owner, hotel, unit):
+    villa = await create_property(owner)
+    booking = await create_stay(owner, unit, "2027-03-30", "2027-04-03", "400")
+    body = {"version": booking["version"], "unit_id": (await create_unit(owner, villa))["id"]}
+    read_json(await owner.patch(f"/bookings/{booking['id']}", json=body))
+
+    reports = [await get_monthly_revenue(owner, scope=item["id"]) for item in (hotel, villa)]
+
+    assert [report["total"]["gbv"] for report in reports] == ["0.00", "400.00"]
+
+
+async def test_changing_the_time_zone_moves_no_revenue(owner, unit):
+    await create_stay(owner, unit, "2027-03-30", "2027-04-03", "400")
+    expected_months = (await get_monthly_revenue(owner))["months"]
+
+    body = {"timezone": "Pacific/Kiritimati"}
+    read_json(await owner.patch(f"/orgs/{owner.member.org_id}", json=body))
+
+    assert (await get_monthly_revenue(owner))["months"] == expected_months

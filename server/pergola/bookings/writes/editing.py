@@ -15,6 +15,7 @@ from pergola.bookings.writes.checks import check_capacity, list_remaining_unit_i
 from pergola.bookings.writes.locks import lock_bookings, require_version
 from pergola.bookings.writes.revisions import Revision, save_revisions
 from pergola.inventory.units import load_requested_unit
+from pergola.schemas import require_unchanged
 
 OCCUPANCY_FIELDS = {"unit_id", "adults", "children"}
 DATE_FIELDS = {"check_in", "check_out"}
@@ -49,7 +50,7 @@ async def lock_edited_booking(
     session: AsyncSession, *, caller: Caller, booking_id: UUID, request: BookingUpdate
 ) -> tuple[BookingWithMoves, dict[str, Any]]:
     """Lock the booking's old and new property; return it with the values that differ."""
-    values = request.model_dump(exclude_unset=True, exclude={"version"})
+    values = request.model_dump(exclude_unset=True, exclude={"version", "status"})
     if "property_id" in values:
         caller.require_property_access(request.property_id)
     elif "unit_id" in values:
@@ -61,6 +62,7 @@ async def lock_edited_booking(
         session, [booking_id], caller=caller, other_property_ids=new_property_ids
     )
     require_version(record.booking, request.version)
+    require_unchanged("status", request.status, record.booking.status)
     changed_values = select_changed_values(record.booking, values)
     if changed_values.keys() & {"property_id", "unit_id"}:
         await load_requested_unit(

@@ -26,6 +26,7 @@ from pergola.bookings.writes.locks import lock_bookings, require_version
 from pergola.bookings.writes.revisions import Revision, save_revisions
 from pergola.dates import get_now
 from pergola.errors import ConflictError, FieldError
+from pergola.inventory.units import load_units
 
 
 class TransitionValues(BaseModel):
@@ -67,6 +68,9 @@ async def undo_transition(
             "undo_unavailable", "the latest event must be a transition of the last 24 hours"
         )
     values = await load_previous_values(session, booking)
+    # A check-out releases the unit of a planned move, which can then be deleted.
+    if "unit_id" in values and not await load_units(session, [values["unit_id"]]):
+        raise ConflictError("undo_unavailable", f"unit {values['unit_id']} was deleted")
     revision = Revision(record, BookingEventType.UNDO, values, moves)
     await save_revisions(session, revision, caller=caller)
     try:
