@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pergola.access import Caller
 from pergola.bookings.writes.bulk_insert import NewBooking, insert_bookings
 from pergola.events.publisher import Change, publish_change
-from pergola.imports.files.headers import list_missing_columns, resolve_columns
+from pergola.imports.files.columns import list_missing_columns, resolve_columns
 from pergola.imports.files.records import extract_records
 from pergola.imports.files.tables import Table
 from pergola.imports.parsing.dialects import detect_dialect
@@ -35,7 +35,7 @@ COPIED_FIELD_NAMES = {field.name for field in fields(BookingValues)} - {
 async def import_table(
     session: AsyncSession, table: Table, *, options: ImportOptions, caller: Caller, now: datetime
 ) -> ImportReport:
-    column_mapping = resolve_columns(table.headers, options.column_mapping)
+    column_mapping = resolve_columns(table, options.column_mapping)
     if list_missing_columns(column_mapping):
         return build_column_report(table, column_mapping, options=options, caller=caller)
 

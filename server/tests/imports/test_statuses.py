@@ -2,7 +2,13 @@ import pytest
 
 from pergola.imports.formats.statuses import parse_status
 from tests.factories import create_booking, transition_booking
-from tests.imports.uploads import build_row, get_only_booking, import_rows, list_notices
+from tests.imports.uploads import (
+    build_row,
+    get_only_booking,
+    import_rows,
+    list_errors,
+    list_notices,
+)
 
 
 @pytest.mark.parametrize(
@@ -95,3 +101,9 @@ async def test_the_owner_can_skip_a_status(owner, unit):
     report = await import_rows(owner, build_row(status="Lost"), status_mapping={"Lost": "skip"})
 
     assert (report["imported_count"], report["skipped_count"]) == (0, 1)
+
+
+async def test_a_completed_row_cannot_hold_future_nights(owner, unit):
+    row = build_row(status="Checked out", arrival="2027-03-08", departure="2027-03-12")
+
+    assert list_errors(await import_rows(owner, row)) == [(2, "status", "status_before_check_out")]

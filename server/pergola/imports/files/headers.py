@@ -2,9 +2,8 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Sequence
 
-from pergola.errors import FieldError
 from pergola.imports.files.header_aliases import HEADER_ALIASES
 from pergola.imports.formats.text import normalize_keyword
 from pergola.imports.responses import ImportSource
@@ -13,10 +12,18 @@ from pergola.money import CURRENCY_PRECISIONS
 
 ColumnMapping = dict[ImportField, str]
 
+AMOUNT_FIELDS = (ImportField.ROOM_REVENUE, ImportField.NIGHTLY_RATE)
 MAX_HEADER_LENGTH = 100
 # What a header may add without changing its meaning: "Total (EUR)", "Arrival [dd/mm/yyyy]".
 ANNOTATION_PATTERN = re.compile(r"\(.*?\)|\[.*?\]|[€£$¥₹]|(?<![a-z])[a-z]{3}$", re.I)
-PER_NIGHT_PATTERN = re.compile(r"night|noche|noite|nuit|nacht|notte")
+PER_NIGHT_PATTERN = re.compile(
+    r"\b(?:(?:per|pro|por|par) )?(?:night|nightly|noche|noite|nuit|nacht|notte|day|dia|jour|tag)\b"
+)
+# Annotations under which a number is not the stay's price: "Price (per week)", "Total ('000)".
+OTHER_QUANTITY_PATTERN = re.compile(
+    r"\b(?:per(?! stay| booking)|pro|por|par|pp\w*|person|week\w*|month\w*|nights|guests|pax|000|k"
+    r"|paid|deposit|due|balance)\b|%"
+)
 
 
 def build_header_key(header: str) -> str:
@@ -33,6 +40,10 @@ FIELD_RANKS = {
     for field, aliases in HEADER_ALIASES.items()
     for rank, key in enumerate(build_header_keys(aliases))
 }
+
+# Beside a first-name column, a plain "Name" column holds the last name.
+FIRST_NAME_KEYS = set(build_header_keys("first name, vorname, prénom, voornaam"))
+PLAIN_NAME_KEYS = set(build_header_keys("name, nom, naam"))
 
 # A source is recognised when the file has every header of one of its signatures.
 SOURCE_SIGNATURES: list[tuple[ImportSource, str]] = [
@@ -53,14 +64,17 @@ SOURCE_SIGNATURES: list[tuple[ImportSource, str]] = [
 
 
 def match_header(header: str) -> tuple[ImportField, int] | None:
-    key = build_header_key(header)
-    if match := FIELD_RANKS.get(key):
+    """Return the field that `header` names, and its rank among that field's aliases."""
+    if match := FIELD_RANKS.get(build_header_key(header)):
         return match
-    bare_header = ANNOTATION_PATTERN.sub(remove_annotation, header[:MAX_HEADER_LENGTH])
-    match = FIELD_RANKS.get(build_header_key(bare_header))
-    if match and match[0] == ImportField.ROOM_REVENUE and PER_NIGHT_PATTERN.search(key):
-        return ImportField.NIGHTLY_RATE, match[1]
-    return match
+    header = header[:MAX_HEADER_LENGTH]
+    match = FIELD_RANKS.get(build_header_key(ANNOTATION_PATTERN.sub(remove_annotation, header)))
+    if match is None or match[0] not in AMOUNT_FIELDS:
+        return match
+    annotation = normalize_keyword(" ".join(ANNOTATION_PATTERN.findall(header)))
+    if OTHER_QUANTITY_PATTERN.search(PER_NIGHT_PATTERN.sub("", annotation)):
+        return None
+    return (ImportField.NIGHTLY_RATE, match[1]) if PER_NIGHT_PATTERN.search(annotation) else match
 
 
 def remove_annotation(match: re.Match[str]) -> str:
@@ -83,8 +97,11 @@ def detect_source(headers: Sequence[str]) -> ImportSource:
 def detect_columns(headers: Sequence[str]) -> ColumnMapping:
     """Give each field its best header. A tie, as between two "Total" columns, gives none."""
     candidates: defaultdict[ImportField, list[tuple[int, str]]] = defaultdict(list)
+    has_first_name = not FIRST_NAME_KEYS.isdisjoint(map(build_header_key, headers))
     for header in headers:
-        if match := match_header(header):
+        if has_first_name and build_header_key(header) in PLAIN_NAME_KEYS:
+            candidates[ImportField.GUEST_LAST_NAME].append((len(FIELD_RANKS), header))
+        elif match := match_header(header):
             candidates[match[0]].append((match[1], header))
     mapping = {}
     for field, ranked_headers in candidates.items():
@@ -92,29 +109,3 @@ def detect_columns(headers: Sequence[str]) -> ColumnMapping:
         if sum(rank == best_rank for rank, _ in ranked_headers) == 1:
             mapping[field] = best_header
     return mapping
-
-
-def resolve_columns(
-    headers: Sequence[str], corrections: Mapping[ImportField, str | None]
-) -> ColumnMapping:
-    for field, header in corrections.items():
-        if header is not None and header not in headers:
-            raise FieldError(
-                "column_mapping", "unknown_header", f"{field} ({header!r}) is not a header of file"
-            )
-    detected = {
-        field: header
-        for field, header in detect_columns(headers).items()
-        if header not in corrections.values()
-    }
-    merged = {**detected, **corrections}
-    return {field: header for field in ImportField if (header := merged.get(field))}
-
-
-def list_missing_columns(mapping: ColumnMapping) -> list[ImportField]:
-    alternatives = (
-        (ImportField.GUEST_NAME, ImportField.GUEST_LAST_NAME, ImportField.BOOKED_BY),
-        (ImportField.CHECK_IN,),
-        (ImportField.CHECK_OUT, ImportField.NIGHT_COUNT),
-    )
-    return [fields[0] for fields in alternatives if mapping.keys().isdisjoint(fields)]

@@ -8,7 +8,7 @@ from pergola.exports.csv_format import unescape_cell
 from pergola.imports.files.headers import ColumnMapping
 from pergola.imports.files.sheets import SheetRow
 from pergola.imports.files.tables import Table
-from pergola.imports.formats.numbers import parse_count
+from pergola.imports.formats.numbers import parse_count, parse_party
 from pergola.imports.formats.text import (
     collapse_whitespace,
     normalize_characters,
@@ -47,7 +47,8 @@ class Record:
             parse_count(self.get_text(field)) or 0
             for field in (ImportField.ADULTS, ImportField.CHILDREN, ImportField.GUEST_COUNT)
         )
-        return adults + children if adults else max(guest_count, children + 1)
+        party = parse_party(self.get_text(ImportField.GUEST_COUNT)) or ()
+        return adults + children if adults else max(guest_count, sum(party), children + 1)
 
     def get_reference(self, field: ImportField) -> str | None:
         text = collapse_whitespace(normalize_characters(self.get_text(field)))

@@ -32,6 +32,10 @@ class Table:
     # A longer row was split at a separator inside a value, so its cells are shifted.
     max_cell_count: int
 
+    def list_cells(self, header: str) -> list[str]:
+        index = self.headers.index(header)
+        return [row.cells[index] if index < len(row.cells) else "" for row in self.rows]
+
 
 def read_table(content: bytes, *, timezone: str, sheet_name: str | None = None) -> Table:
     document = read_document(content, list_code_pages(timezone))
@@ -58,10 +62,15 @@ def read_table(content: bytes, *, timezone: str, sheet_name: str | None = None) 
     )
 
 
+def count_dates(row: SheetRow) -> int:
+    return sum(any(parse_date(cell)) for cell in row.cells)
+
+
 def score_header(row: SheetRow) -> tuple[int, int]:
     """Score by known headers. Among unknown ones, the first row with the most cells wins."""
     field_count = count_matched_fields(row.cells)
-    if field_count >= MIN_HEADER_FIELD_COUNT:
+    # A booking's cells can equal header words, such as "Suite" and "Phone", but it has two dates.
+    if field_count >= MIN_HEADER_FIELD_COUNT and count_dates(row) < 2:
         return field_count, 0
     return 0, sum(map(bool, row.cells))
 
@@ -69,7 +78,7 @@ def score_header(row: SheetRow) -> tuple[int, int]:
 def find_header_row(rows: list[SheetRow]) -> SheetRow:
     """Return the header row, or a blank one above the first row of a table that has none."""
     row = max(rows[:HEADER_SEARCH_ROW_COUNT], key=score_header)
-    if score_header(row)[0] == 0 and any(any(parse_date(cell)) for cell in row.cells):
+    if score_header(row)[0] == 0 and count_dates(row):
         return SheetRow(0, [""] * len(row.cells))
     return row
 
@@ -98,10 +107,8 @@ def describe_columns(table: Table) -> list[ImportColumn]:
     """Return each column that has a header or a value, with its first values."""
     columns = []
     for index, header in enumerate(table.headers):
-        values = (row.cells[index] for row in table.rows if index < len(row.cells))
-        samples = [
-            value[:MAX_SAMPLE_LENGTH] for value in islice(filter(None, values), SAMPLE_COUNT)
-        ]
+        values = islice(filter(None, table.list_cells(header)), SAMPLE_COUNT)
+        samples = [value[:MAX_SAMPLE_LENGTH] for value in values]
         if samples or table.header_row.cells[index]:
             columns.append(ImportColumn(header=header, sample_values=samples))
     return columns

@@ -21,6 +21,11 @@ NUMBER_TEMPLATE = (
 POINT_NUMBER_PATTERN = re.compile(NUMBER_TEMPLATE.format(group=",", point="."))
 COMMA_NUMBER_PATTERN = re.compile(NUMBER_TEMPLATE.format(group=".", point=","))
 COUNT_PATTERN = re.compile(r"([0-9]{1,4})(?:[.,]0{1,2})?(?: ?[^\W\d]+)?")
+PARTY_PATTERN = re.compile(
+    r"([0-9]{1,2})(?: ?\+| ?(?:adults?|a)\b[ +,&]*(?:and )?) ?"
+    r"([0-9]{1,2}) ?(?:children|child|kids?|c)?",
+    re.IGNORECASE,
+)
 
 
 class AmountReadings(NamedTuple):
@@ -92,3 +97,9 @@ def parse_count(text: str) -> int | None:
     """Read "2", "2.0" or "2 nights"."""
     match = COUNT_PATTERN.fullmatch(normalize_characters(text))
     return int(match[1]) if match else None
+
+
+def parse_party(text: str) -> tuple[int, int] | None:
+    """Read the adults and children of "2+1" or "2 adults, 1 child"."""
+    match = PARTY_PATTERN.fullmatch(normalize_characters(text))
+    return (int(match[1]), int(match[2])) if match else None

@@ -5,6 +5,7 @@ from collections.abc import Iterable, Mapping
 from datetime import date
 
 from pergola.bookings.models import BookingStatus, Channel
+from pergola.bookings.rules.transitions import get_latest_check_out
 from pergola.errors import FieldError
 from pergola.imports.formats.text import normalize_keyword, normalize_name, split_keywords
 from pergola.imports.schemas import SourceStatus
@@ -15,7 +16,9 @@ STATUS_WORDS: dict[SourceStatus, str] = {
         ausstehend, in attesa""",
     BookingStatus.CONFIRMED: """confirmed, ok, booked, reserved, accepted, paid, deposit paid,
         upcoming, arriving today, arriving tomorrow, confirmada, confirmado, reservada, reservado,
-        llega hoy, llega mañana, confirmée, bestätigt, confermata, confermato, bevestigd""",
+        llega hoy, llega mañana, confirmée, bestätigt, confermata, confermato, bevestigd,
+        confirmé, réservé, payé, gebucht, reserviert, bezahlt, pagado, pago, pagato, prenotato,
+        betaald, lunas""",
     BookingStatus.IN_HOUSE: """in house, inhouse, checked in, currently hosting, checking out today,
         estadía en curso, estancia en curso, estadia em andamento, séjour en cours""",
     BookingStatus.COMPLETED: """completed, complete, checked out, departed, stayed, past guest,
@@ -23,12 +26,14 @@ STATUS_WORDS: dict[SourceStatus, str] = {
         antiguo huésped, completada, finalizada, hóspede anterior, ancien voyageur,
         früherer gast, ospite precedente""",
     BookingStatus.CANCELLED: """cancelled, canceled, cancellation, cancelada, cancelado, annulée,
-        annulé, storniert, cancellata, annullata, geannuleerd, dibatalkan""",
+        annulé, storniert, cancellata, annullata, geannuleerd, dibatalkan, cancellato, annullato,
+        anulada, anulado, storno, batal, cxl""",
     "no_show": "no show, noshow, no presentado, no se presentó",
 }
 STATUSES_BY_WORD = {
     word: status for status, words in STATUS_WORDS.items() for word in split_keywords(words)
 }
+CANCELLED_STATUSES = frozenset[SourceStatus]({BookingStatus.CANCELLED, "no_show"})
 # These name who cancelled. "Cancellation requested" does not match, and is asked about.
 CANCELLED_BY_PATTERN = re.compile(
     r"(?:cancell?ed by|cancelad[ao] (?:por|pel[ao])|cancelacion por parte|annulee? par"
@@ -80,6 +85,12 @@ def derive_status(
             "status",
             "status_before_check_in",
             f"status ({status}) requires check_in ({check_in}) on or before today ({today})",
+        )
+    if status == BookingStatus.COMPLETED and check_out > get_latest_check_out(check_in, today):
+        raise FieldError(
+            "status",
+            "status_before_check_out",
+            f"status ({status}) requires check_out ({check_out}) on or before today ({today})",
         )
     if status == BookingStatus.CONFIRMED and check_out <= today:
         return BookingStatus.COMPLETED

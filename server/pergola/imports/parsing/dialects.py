@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from pergola.access import Caller
 from pergola.bookings.models import BookingStatus
-from pergola.imports.files.headers import ColumnMapping
+from pergola.imports.files.headers import AMOUNT_FIELDS, ColumnMapping
 from pergola.imports.files.records import Record
 from pergola.imports.formats.currencies import find_header_marks
 from pergola.imports.formats.dates import (
@@ -15,7 +15,7 @@ from pergola.imports.formats.dates import (
 )
 from pergola.imports.formats.numbers import infer_decimal_separator, parse_count
 from pergola.imports.formats.phones import are_international, clean_phone
-from pergola.imports.formats.statuses import resolve_statuses
+from pergola.imports.formats.statuses import CANCELLED_STATUSES, parse_status, resolve_statuses
 from pergola.imports.responses import ImportSource
 from pergola.imports.schemas import (
     DateOrder,
@@ -27,7 +27,6 @@ from pergola.imports.schemas import (
 
 STAY_DATE_FIELDS = (ImportField.CHECK_IN, ImportField.CHECK_OUT)
 DATE_FIELDS = (*STAY_DATE_FIELDS, ImportField.BOOKED_ON, ImportField.CANCELLED_ON)
-AMOUNT_FIELDS = (ImportField.ROOM_REVENUE, ImportField.NIGHTLY_RATE)
 
 
 @dataclass(frozen=True)
@@ -51,6 +50,9 @@ class Dialect:
     def get_status(self, record: Record) -> SourceStatus | None:
         if ImportField.STATUS in self.column_mapping:
             return self.status_mapping.get(record.get_text(ImportField.STATUS))
+        # A sheet without a status column marks a cancellation with a note or a date.
+        if (note_status := parse_status(record.get_text(ImportField.NOTES))) in CANCELLED_STATUSES:
+            return note_status
         has_cancellation_date = bool(record.get_text(ImportField.CANCELLED_ON))
         return BookingStatus.CANCELLED if has_cancellation_date else BookingStatus.CONFIRMED
 

@@ -14,6 +14,7 @@ from pergola.errors import FieldError
 from pergola.imports.files.records import Record
 from pergola.imports.formats.currencies import SHARED_SIGNS, normalize_mark
 from pergola.imports.formats.dates import is_swappable
+from pergola.imports.formats.numbers import parse_party
 from pergola.imports.formats.phones import clean_phone, parse_phone
 from pergola.imports.formats.statuses import derive_status, parse_channel, parse_status
 from pergola.imports.parsing.cells import (
@@ -150,6 +151,8 @@ class RowParser:
         children = read_count(self.record, ImportField.CHILDREN) or 0
         if adults is not None:
             return adults, children
+        if party := parse_party(self.record.get_text(ImportField.GUEST_COUNT)):
+            return party
         if (guest_count := read_count(self.record, ImportField.GUEST_COUNT)) is not None:
             return guest_count - children, children
         self.notices.append("adults_assumed")

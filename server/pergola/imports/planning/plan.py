@@ -5,9 +5,9 @@ from collections.abc import Iterable, Sequence
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller
-from pergola.bookings.models import BookingStatus
 from pergola.errors import FieldError
 from pergola.imports.files.records import Record
+from pergola.imports.formats.statuses import CANCELLED_STATUSES
 from pergola.imports.limits import validate_total_night_count
 from pergola.imports.parsing.dialects import Dialect
 from pergola.imports.parsing.rows import ParsedRow, RowParser
@@ -43,7 +43,7 @@ def parse_records(
 
 def is_amount_missing(record: Record, dialect: Dialect) -> bool:
     """A cancelled row earns nothing, so its amount may be empty in a file that has amounts."""
-    is_cancelled = dialect.get_status(record) in (BookingStatus.CANCELLED, "no_show")
+    is_cancelled = dialect.get_status(record) in CANCELLED_STATUSES
     return not record.get_amount_text() and not (is_cancelled and dialect.has_amount_column)
 
 

@@ -6,7 +6,8 @@ from typing import Any
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller
-from pergola.imports.files.headers import ColumnMapping, list_missing_columns
+from pergola.imports.files.columns import list_missing_columns
+from pergola.imports.files.headers import ColumnMapping
 from pergola.imports.files.tables import Table, describe_columns
 from pergola.imports.parsing.dialects import Dialect
 from pergola.imports.planning.outcomes import QUESTION_CODES, Duplicate, Outcomes
