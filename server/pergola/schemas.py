@@ -68,8 +68,12 @@ def create_omittable_field() -> Any:  # noqa: ANN401
     return Field(default_factory=lambda: None)
 
 
+def create_read_only_field() -> Any:  # noqa: ANN401
+    """Declare a field that a PATCH may repeat but not change. `require_unchanged` checks it."""
+    return Field(None, exclude=True, description="Accepted only with its current value.")
+
+
 def require_unchanged(field: str, requested_value: object, current_value: object) -> None:
-    """Check a field that only a create sets. A PATCH may repeat it, but cannot change it."""
     if requested_value not in (None, current_value):
         raise FieldError(
             field, "read_only", f"{field} ({current_value}) cannot change to {requested_value}"

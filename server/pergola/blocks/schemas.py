@@ -6,7 +6,14 @@ from pydantic import Field
 
 from pergola.blocks.models import BlockReason
 from pergola.properties.schemas import MAX_UNITS_PER_PROPERTY
-from pergola.schemas import CalendarDate, Note, RequestModel, ResponseModel, create_omittable_field
+from pergola.schemas import (
+    CalendarDate,
+    Note,
+    RequestModel,
+    ResponseModel,
+    create_omittable_field,
+    create_read_only_field,
+)
 
 UnitIds = Annotated[
     set[UUID] | None,
@@ -29,7 +36,7 @@ class BlockCreate(RequestModel):
 
 
 class BlockUpdate(RequestModel):
-    property_id: UUID | None = Field(None, description="Cannot change.")
+    property_id: UUID | None = create_read_only_field()
     unit_ids: UnitIds = create_omittable_field()
     start_date: CalendarDate = create_omittable_field()
     end_date: CalendarDate = create_omittable_field()

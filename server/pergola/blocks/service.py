@@ -62,8 +62,7 @@ async def update_block(
     property_unit_ids = await load_unit_ids(
         session, caller, block.property_id, required_ids=body.unit_ids
     )
-    values = body.model_dump(exclude_unset=True, exclude={"property_id", "unit_ids"})
-    for name, value in values.items():
+    for name, value in body.model_dump(exclude_unset=True, exclude={"unit_ids"}).items():
         setattr(block, name, value)
 
     added_blocks = []

@@ -18,6 +18,7 @@ from pergola.schemas import (
     RequestModel,
     SingleLineText,
     create_omittable_field,
+    create_read_only_field,
 )
 
 E164_PATTERN = re.compile(r"\+[1-9][0-9]{6,14}")
@@ -70,7 +71,7 @@ class BookingUpdate(RequestModel):
     check_out: CalendarDate = create_omittable_field()
     room_revenue: Amount = create_omittable_field()
     channel: Channel = create_omittable_field()
-    status: BookingStatus | None = Field(None, description="Only a transition can change it.")
+    status: BookingStatus | None = create_read_only_field()
     notes: Note = create_omittable_field()
 
 

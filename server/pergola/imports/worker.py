@@ -13,7 +13,7 @@ from collections.abc import Iterator
 from concurrent.futures import ProcessPoolExecutor, ThreadPoolExecutor
 from concurrent.futures.process import BrokenProcessPool
 from contextlib import contextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 
 from fastapi import Response
@@ -86,6 +86,8 @@ async def import_in_transaction(table: Table, job: ImportJob) -> ImportReport:
             # Access or the currency may have changed while the job was queued.
             caller = await reload_caller(session, job.caller, is_exclusive=False)
             caller.require_owner()
+            # The rows are judged as of the request, like the timestamps from `job.now`.
+            caller = replace(caller, today=job.caller.today)
             return await import_table(
                 session, table, options=job.options, caller=caller, now=job.now
             )

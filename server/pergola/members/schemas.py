@@ -4,7 +4,13 @@ from uuid import UUID
 from pydantic import Field
 
 from pergola.members.models import MemberRole, MemberStatus
-from pergola.schemas import EmailAddress, RequestModel, ResponseModel, create_omittable_field
+from pergola.schemas import (
+    EmailAddress,
+    RequestModel,
+    ResponseModel,
+    create_omittable_field,
+    create_read_only_field,
+)
 
 MAX_ASSIGNMENT_COUNT = 1000
 
@@ -24,7 +30,7 @@ class MemberCreate(RequestModel):
 
 
 class MemberUpdate(RequestModel):
-    email: EmailAddress | None = Field(None, description="Cannot change.")
+    email: EmailAddress | None = create_read_only_field()
     role: MemberRole = create_omittable_field()
     property_ids: PropertyIds = create_omittable_field()
 

@@ -11,6 +11,7 @@ from pergola.schemas import (
     ResponseModel,
     SingleLineText,
     create_omittable_field,
+    create_read_only_field,
 )
 
 MAX_PROPERTIES_PER_ORG = 1000
@@ -38,7 +39,7 @@ class UnitBatchCreate(RequestModel):
 
 
 class UnitUpdate(RequestModel):
-    property_id: UUID | None = Field(None, description="Cannot change.")
+    property_id: UUID | None = create_read_only_field()
     name: Name = create_omittable_field()
     max_guests: MaxGuests = create_omittable_field()
     active: bool = create_omittable_field()

@@ -24,7 +24,7 @@ async def update_unit(
     require_unchanged("property_id", body.property_id, unit.property_id)
     changes = {
         name: value
-        for name, value in body.model_dump(exclude_unset=True, exclude={"property_id"}).items()
+        for name, value in body.model_dump(exclude_unset=True).items()
         if value != getattr(unit, name)
     }
     if "name" in changes:

@@ -50,7 +50,7 @@ async def lock_edited_booking(
     session: AsyncSession, *, caller: Caller, booking_id: UUID, request: BookingUpdate
 ) -> tuple[BookingWithMoves, dict[str, Any]]:
     """Lock the booking's old and new property; return it with the values that differ."""
-    values = request.model_dump(exclude_unset=True, exclude={"version", "status"})
+    values = request.model_dump(exclude_unset=True, exclude={"version"})
     if "property_id" in values:
         caller.require_property_access(request.property_id)
     elif "unit_id" in values:
