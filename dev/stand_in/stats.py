@@ -10,8 +10,8 @@ from pergola.bookings.models import BookingStatus
 from pergola.dates import DateRange
 from pergola.stats.dashboard import build_stats
 from pergola.stats.dependencies import YearParameter
-from pergola.stats.metrics import DailyTotals, Totals, sum_totals
-from pergola.stats.periods import Period, get_month_range, get_year_range
+from pergola.stats.metrics import DailyTotals, Totals, sum_range, sum_totals
+from pergola.stats.periods import Period, get_elapsed_range, get_month_range, get_period_range, get_previous_year_range, get_year_range
 from pergola.stats.revenue import build_daily_revenue, build_monthly_revenue
 from pergola.stats.router import MonthParameter
 from pergola.stats.schemas import DailyRevenue, MonthlyRevenue, Stats
@@ -44,10 +44,12 @@ async def get_stats(
     org: OrgDependency, scope: ScopeParameter = "all", period: Period = Period.THIS_MONTH
 ) -> Stats:
     today = org.details.today
-    # Last 30 days can begin last year, and is compared with the year before that.
-    dates = DateRange(get_year_range(today.year - 2).start, get_year_range(today.year).end)
+    previous_dates = get_previous_year_range(get_elapsed_range(get_period_range(period, today), today))
+    # Last 30 days can begin last year.
+    dates = DateRange(get_year_range(today.year - 1).start, get_year_range(today.year).end)
     return build_stats(
         sum_by_day(org, scope, dates),
+        previous_totals=sum_range(sum_by_day(org, scope, previous_dates), previous_dates),
         completed_revenue=sum_completed_revenue(org, scope, today),
         caller=org.caller,
         period=period,

@@ -88,6 +88,8 @@ def create_engine(
             "server_settings": {
                 # JIT compilation costs the analytics queries more time than it saves.
                 "jit": "off",
+                # The default of 4 assumes rotating disks, and scans a small table once per row.
+                "random_page_cost": "1.1",
                 "idle_in_transaction_session_timeout": f"{IDLE_TRANSACTION_TIMEOUT_SECONDS}s",
             },
             **({} if settings.database_statement_cache else UNNAMED_STATEMENT_OPTIONS),

@@ -21,7 +21,7 @@ class DateRange(NamedTuple):
         return (self.end - self.start).days
 
     def list_dates(self) -> list[date]:
-        return [self.start + timedelta(days=offset) for offset in range(self.night_count)]
+        return list(map(date.fromordinal, range(self.start.toordinal(), self.end.toordinal())))
 
     def contains_date(self, night: date) -> bool:
         return self.start <= night < self.end

@@ -12,6 +12,7 @@ from pergola.dates import DateRange
 from pergola.inventory.models import UnitNight
 from pergola.stats.metrics import (
     DailyTotals,
+    Totals,
     build_range_metrics,
     compare_with_previous_year,
     format_metrics,
@@ -23,12 +24,16 @@ from pergola.stats.periods import (
     get_elapsed_range,
     get_month_range,
     get_period_range,
-    get_previous_year_range,
     split_into_days,
     split_into_weeks,
 )
 from pergola.stats.schemas import Metrics, Stats, TrendPoint
-from pergola.stats.totals import execute_query, load_daily_totals, match_scope_and_dates
+from pergola.stats.totals import (
+    execute_query,
+    load_daily_totals,
+    load_previous_year_totals,
+    match_scope_and_dates,
+)
 
 # A correlated subquery keeps the plan at one primary key lookup per night.
 NIGHT_STATUS = select(Booking.status).where(Booking.id == UnitNight.booking_id).scalar_subquery()
@@ -43,15 +48,19 @@ async def load_stats(
 ) -> Stats:
     today = caller.today
     dates = get_period_range(period, today)
-    previous_year_dates = get_previous_year_range(get_elapsed_range(dates, today))
-    daily_totals = await load_daily_totals(
-        session, property_ids, dates, get_month_to_date(today), previous_year_dates
+    daily_totals = await load_daily_totals(session, property_ids, dates, get_month_to_date(today))
+    previous_totals = await load_previous_year_totals(
+        session, property_ids, get_elapsed_range(dates, today)
     )
     result = await execute_query(
         session, COMPLETED_REVENUE_QUERY, property_ids, get_day_range(today)
     )
     return build_stats(
-        daily_totals, completed_revenue=result.scalar_one(), caller=caller, period=period
+        daily_totals,
+        previous_totals=previous_totals,
+        completed_revenue=result.scalar_one(),
+        caller=caller,
+        period=period,
     )
 
 
@@ -60,12 +69,21 @@ def get_month_to_date(today: date) -> DateRange:
 
 
 def build_stats(
-    daily_totals: DailyTotals, *, completed_revenue: Decimal, caller: Caller, period: Period
+    daily_totals: DailyTotals,
+    *,
+    previous_totals: Totals,
+    completed_revenue: Decimal,
+    caller: Caller,
+    period: Period,
 ) -> Stats:
-    """`completed_revenue` is tonight's revenue of guests who have left, which does not accrue."""
+    """Build the response. `previous_totals` covers the period's elapsed dates, last year.
+
+    `completed_revenue` is tonight's revenue of guests who have left, which does not accrue.
+    """
     today, precision = caller.today, caller.currency_precision
     dates = get_period_range(period, today)
     elapsed_dates = get_elapsed_range(dates, today)
+    elapsed_totals = sum_range(daily_totals, elapsed_dates)
     month_to_date = get_month_to_date(today)
     tonight = sum_range(daily_totals, get_day_range(today))
     tonight = tonight._replace(room_revenue=tonight.room_revenue - completed_revenue)
@@ -82,7 +100,9 @@ def build_stats(
         period=build_range_metrics(sum_range(daily_totals, dates), dates, precision),
         trend_interval="week" if is_weekly else "day",
         trend=[build_trend_point(daily_totals, interval, precision) for interval in intervals],
-        **dict(compare_with_previous_year(daily_totals, elapsed_dates, precision)),
+        **dict(
+            compare_with_previous_year(elapsed_totals, previous_totals, elapsed_dates, precision)
+        ),
     )
 
 

@@ -1,5 +1,6 @@
 """The metric formulas. Every ratio divides sums, and is None when its denominator is zero."""
 
+import operator
 from collections.abc import Iterable, Mapping
 from datetime import date
 from decimal import Decimal
@@ -55,6 +56,10 @@ def sum_totals(items: Iterable[Totals]) -> Totals:
     return Totals(*sums)
 
 
+def subtract_totals(minuend: Totals, subtrahend: Totals) -> Totals:
+    return Totals(*map(operator.sub, minuend, subtrahend))
+
+
 def sum_range(daily_totals: DailyTotals, dates: DateRange) -> Totals:
     return sum_totals(daily_totals[day] for day in dates.list_dates() if day in daily_totals)
 
@@ -100,10 +105,10 @@ def compare_totals(current: Totals, previous: Totals) -> MetricsChange | None:
 
 
 def compare_with_previous_year(
-    daily_totals: DailyTotals, dates: DateRange, precision: int
+    current: Totals, previous: Totals, dates: DateRange, precision: int
 ) -> YearComparison:
+    """`current` covers `dates`, and `previous` the same dates last year."""
     previous_dates = get_previous_year_range(dates)
-    current, previous = sum_range(daily_totals, dates), sum_range(daily_totals, previous_dates)
     change = compare_totals(current, previous)
     return YearComparison(
         period_to_date=build_range_metrics(current, dates, precision),

@@ -1,4 +1,4 @@
-"""Reads `Totals` from the `daily_stats` view, by date or by property."""
+"""Reads `Totals` from the `daily_stats` view, by date, by property or as one sum."""
 
 from collections.abc import Sequence
 from typing import Any, NamedTuple
@@ -25,6 +25,7 @@ from pergola.dates import DateRange, merge_ranges
 from pergola.properties.models import Property
 from pergola.stats.metrics import DailyTotals, Totals
 from pergola.stats.models import daily_stats
+from pergola.stats.periods import get_previous_year_range
 
 ANY_PROPERTY_IN_SCOPE = any_(bindparam("property_ids", type_=ARRAY(Uuid())))
 # Not IN: a generic plan would rebuild its list of parameters for every row.
@@ -86,6 +87,16 @@ async def load_daily_totals(
         for *sums, day in result.all():
             daily_totals[day] = Totals(*sums)
     return daily_totals
+
+
+async def load_previous_year_totals(
+    session: AsyncSession, property_ids: Sequence[UUID], dates: DateRange
+) -> Totals:
+    """Return the sum over last year's counterpart of `dates`."""
+    result = await execute_query(session, STAT_SUMS, property_ids, get_previous_year_range(dates))
+    totals = Totals(*result.one())
+    # The sum of no rows is null.
+    return Totals() if totals.nights_sold is None else totals
 
 
 async def load_property_totals(
