@@ -12,6 +12,7 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Enum,
+    Executable,
     MetaData,
     Numeric,
     SQLColumnExpression,
@@ -130,3 +131,13 @@ SessionFactoryDependency = Annotated[SessionFactory, Depends(get_session_factory
 def match_any(column: SQLColumnExpression[ValueT], values: Iterable[ValueT]) -> ColumnElement[bool]:
     """Build `column = ANY(values)`: unlike IN, one statement and one parameter for any count."""
     return column == any_(literal(list(values), ARRAY(column.label(None).type)))
+
+
+async def fetch_rows(
+    session: AsyncSession, query: Executable, **parameters: object
+) -> list[dict[str, Any]]:
+    """Return each row by column name, without the cost of the ORM's row processing."""
+    connection = await session.connection()
+    result = await connection.execute(query, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pergola.access import Caller, Scope
 from pergola.bookings.models import Booking
 from pergola.calendars.schemas import AvailableUnit
+from pergola.database import fetch_rows
 from pergola.dates import DateRange
 from pergola.errors import NotFoundError
 from pergola.inventory.models import UnitNight
@@ -46,16 +47,15 @@ async def load_available_units(
 ) -> list[AvailableUnit]:
     if exclude_booking_id is not None:
         await require_booking_access(session, caller, exclude_booking_id)
-    rows = await session.execute(
+    rows = await fetch_rows(
+        session,
         AVAILABLE_UNITS_QUERY,
-        {
-            "property_ids": caller.resolve_scope(scope),
-            "start": dates.start,
-            "end": dates.end,
-            "guest_count": guest_count,
-            "is_past": dates.end <= caller.today,
-            "exclude_booking_id": exclude_booking_id,
-        },
+        property_ids=caller.resolve_scope(scope),
+        start=dates.start,
+        end=dates.end,
+        guest_count=guest_count,
+        is_past=dates.end <= caller.today,
+        exclude_booking_id=exclude_booking_id,
     )
     return sorted(
         (AvailableUnit.model_validate(row) for row in rows),

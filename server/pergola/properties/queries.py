@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.bookings.models import Booking, BookingMove
-from pergola.database import match_any
+from pergola.database import fetch_rows, match_any
 from pergola.properties.models import Property, Unit
 from pergola.properties.ordering import get_natural_sort_key
 from pergola.properties.schemas import PropertyResponse, UnitResponse
@@ -38,7 +38,7 @@ PROPERTIES_QUERY = select(
 
 
 async def load_units(session: AsyncSession, condition: ColumnElement[bool]) -> list[UnitResponse]:
-    rows = await session.execute(UNITS_QUERY.where(condition))
+    rows = await fetch_rows(session, UNITS_QUERY.where(condition))
     units = [UnitResponse.model_validate(row) for row in rows]
     return sorted(units, key=lambda unit: get_natural_sort_key(unit.name))
 

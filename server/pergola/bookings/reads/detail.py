@@ -8,11 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pergola.access import Caller
 from pergola.auth.models import User
 from pergola.bookings.models import Booking, BookingEvent, BookingMove
-from pergola.bookings.reads.queries import fetch_rows, list_summary_columns
+from pergola.bookings.reads.queries import list_summary_columns
 from pergola.bookings.reads.records import load_bookings
 from pergola.bookings.reads.summaries import summarize_booking
 from pergola.bookings.responses import BookingDetail, UnitSegment
 from pergola.bookings.rules.nights import derive_segments
+from pergola.database import fetch_rows
 from pergola.dates import get_now
 from pergola.errors import NotFoundError
 from pergola.inventory.units import load_units

@@ -12,17 +12,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pergola.access import Caller
 from pergola.bookings.models import Booking
 from pergola.bookings.reads.queries import (
-    fetch_rows,
     get_earliest_check_in,
     list_summary_columns,
     match_scope,
     select_name,
 )
-from pergola.bookings.reads.search import match_search_query
+from pergola.bookings.reads.search import force_custom_plans, match_search_query
 from pergola.bookings.reads.summaries import summarize_booking
 from pergola.bookings.responses import FeedPage, StayNight
 from pergola.bookings.schemas import FeedQuery
-from pergola.database import match_any
+from pergola.database import fetch_rows, match_any
 from pergola.dates import get_now
 from pergola.errors import FieldError
 from pergola.inventory.models import UnitNight
@@ -53,6 +52,8 @@ async def load_feed_page(session: AsyncSession, *, caller: Caller, query: FeedQu
         # The extra row shows whether another page follows.
         .limit(query.limit + 1)
     )
+    if query.search_query:
+        await force_custom_plans(session)
     rows = await fetch_rows(session, statement)
     now = get_now()
     items = [summarize_booking(row, caller=caller, now=now) for row in rows[: query.limit]]

@@ -13,13 +13,13 @@ from pergola.blocks.models import Block, BlockReason
 from pergola.bookings.models import Booking, BookingStatus
 from pergola.bookings.reads.queries import (
     TODAY_UNIT_ID,
-    fetch_rows,
     get_earliest_check_in,
     list_summary_columns,
     select_name,
 )
 from pergola.bookings.reads.summaries import summarize_booking
 from pergola.bookings.responses import BookingSummary, FrontDesk, OwnerStay
+from pergola.database import fetch_rows
 from pergola.dates import ONE_DAY, get_now
 from pergola.properties.models import Property, Unit
 

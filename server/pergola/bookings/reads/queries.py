@@ -4,8 +4,7 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Executable, SQLColumnExpression, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, bindparam, func, select
 
 from pergola.access import Caller, Scope
 from pergola.bookings.models import Booking, BookingMove
@@ -78,13 +77,3 @@ def match_scope(caller: Caller, scope: Scope) -> ColumnElement[bool]:
 def get_earliest_check_in(check_out: date) -> date:
     """Return the `check_in` bound that a `check_out` bound implies; it narrows the index scan."""
     return check_out - timedelta(days=MAX_NIGHT_COUNT)
-
-
-async def fetch_rows(
-    session: AsyncSession, query: Executable, **parameters: object
-) -> list[dict[str, Any]]:
-    """Return each row by column name, without the cost of the ORM's row processing."""
-    connection = await session.connection()
-    result = await connection.execute(query, parameters)
-    column_names = tuple(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
