@@ -8,16 +8,6 @@ import { createTestContext, flushRequests } from './renderScreen';
 jest.mock('../src/screens/DashboardScreen', () => ({
   DashboardScreen: require('./SampleScreen').SampleScreen,
 }));
-jest.mock('expo-crypto', () => {
-  const { createHash, randomUUID } = require('node:crypto');
-  return {
-    CryptoDigestAlgorithm: { SHA256: 'sha256' },
-    CryptoEncoding: { BASE64: 'base64' },
-    digestStringAsync: async (algorithm, text, { encoding }) =>
-      createHash(algorithm).update(text).digest(encoding),
-    randomUUID,
-  };
-});
 
 /** Cold-starts the whole app, with SampleScreen as its first tab. AsyncStorage lasts until the test ends. */
 export async function renderApp({ routes, ...options } = {}) {

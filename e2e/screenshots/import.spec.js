@@ -2,7 +2,6 @@ const { getButton, pressButton } = require('../support/app');
 const {
   HEADER,
   IMPORTS_URL,
-  addNewUnits,
   chooseFile,
   chooseOption,
   expect,
@@ -76,7 +75,7 @@ test('every question of a hand-made sheet', async ({ owner, uploadFile }) => {
   await captureScreen(page, 'import-units-new');
   await pressButton(page, 'Done');
   await captureScreen(page, 'import-units-answered');
-  await addNewUnits(page);
+  await pressButton(page, 'Continue');
   await captureStep(page, '4 bookings', 'review');
   await getButton(page, 'Choose another file').scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-review-answers');
@@ -100,9 +99,8 @@ test('a repeated file with a long name and a large amount', async ({ owner, uplo
     'A2,Jonas Weber,Garden,2041-03-07,2041-03-09,2,4500000',
   ];
   const page = await uploadFile(createLines('12750000000'), `${LONG_NAME}.csv`);
-  await pressButton(page, 'Add 1 unit');
-  await captureScreen(page, 'import-units-confirm');
-  await pressButton(page, 'Add');
+  await captureStep(page, 'Where do these guests stay?', 'units-first');
+  await pressButton(page, 'Continue');
   await captureStep(page, '2 bookings', 'review-long');
   await submitImport(page);
   await pressButton(page, 'Import another file');

@@ -28,11 +28,6 @@ async function chooseOption(page, buttonName, optionName) {
   await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
 }
 
-async function addNewUnits(page) {
-  await pressButton(page, /^Add [\d,]+ units?$/);
-  await pressButton(page, 'Add');
-}
-
 async function submitImport(page) {
   await pressButton(page, /^Import [\d,]+ bookings?$/);
   await pressButton(page, 'Import');
@@ -66,7 +61,6 @@ module.exports = {
   AMELIA_ROW,
   HEADER,
   IMPORTS_URL,
-  addNewUnits,
   chooseFile,
   chooseOption,
   expect,

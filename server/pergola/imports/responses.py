@@ -148,6 +148,8 @@ class ImportReport(ResponseModel):
     changed_count: int = 0
     refused_count: int = 0
     skipped_count: int = 0
+    new_unit_count: int = 0
+    new_property_count: int = 0
 
     summary: ImportSummary
     preview_rows: list[PreviewRow] = Field([], description="The first accepted rows.")

@@ -7,7 +7,8 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from pergola.bookings.models import BookingStatus
-from pergola.schemas import RequestModel
+from pergola.properties.schemas import MaxGuests
+from pergola.schemas import Name, RequestModel
 
 MAX_MAPPING_COUNT = 5000
 MAX_SOURCE_TEXT_LENGTH = 1000
@@ -50,6 +51,16 @@ SourceText = Annotated[str, StringConstraints(max_length=MAX_SOURCE_TEXT_LENGTH)
 UnitIds = Annotated[list[UUID], Field(max_length=MAX_MAPPING_COUNT)]
 
 
+class PlannedUnit(RequestModel):
+    """A unit that the import creates, with its property if no property has `property_id`."""
+
+    id: UUID
+    name: Name
+    max_guests: MaxGuests
+    property_id: UUID
+    property_name: Name
+
+
 class ImportOptions(RequestModel):
     """The owner's answers. Each mapping is merged over the detected one."""
 
@@ -63,6 +74,11 @@ class ImportOptions(RequestModel):
         max_length=MAX_MAPPING_COUNT,
         description="Unit ids by source name. A row takes the first free unit of its list, and "
         "an empty list skips the rows.",
+    )
+    new_units: list[PlannedUnit] = Field(
+        [],
+        max_length=MAX_MAPPING_COUNT,
+        description="Units that `unit_mapping` may name. Those that no row maps to are ignored.",
     )
     status_mapping: dict[SourceText, SourceStatus] = Field({}, max_length=MAX_MAPPING_COUNT)
     date_order: DateOrder | None = None

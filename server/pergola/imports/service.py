@@ -14,6 +14,7 @@ from pergola.events.publisher import Change, publish_change
 from pergola.imports.files.columns import list_missing_columns, resolve_columns
 from pergola.imports.files.records import extract_records
 from pergola.imports.files.tables import Table
+from pergola.imports.new_units import create_new_units
 from pergola.imports.parsing.dialects import detect_dialect
 from pergola.imports.parsing.rows import BookingValues
 from pergola.imports.planning.matching import SEGMENT_REFERENCE_PATTERN
@@ -35,6 +36,7 @@ COPIED_FIELD_NAMES = {field.name for field in fields(BookingValues)} - {
 async def import_table(
     session: AsyncSession, table: Table, *, options: ImportOptions, caller: Caller, now: datetime
 ) -> ImportReport:
+    """The transaction of a dry run must be rolled back."""
     column_mapping = resolve_columns(table, options.column_mapping)
     if list_missing_columns(column_mapping):
         return build_column_report(table, column_mapping, options=options, caller=caller)
@@ -43,14 +45,14 @@ async def import_table(
     dialect = detect_dialect(
         records, source=table.source, column_mapping=column_mapping, options=options, caller=caller
     )
-    directory = await load_unit_directory(
-        session, org_id=caller.org_id, unit_mapping=options.unit_mapping
-    )
+    directory = await load_unit_directory(session, org_id=caller.org_id, options=options)
     outcomes = Outcomes()
     rows = parse_records(records, outcomes, dialect=dialect, directory=directory, caller=caller)
 
-    if not options.dry_run:
+    # A dry run creates the new units too, so that their property's blocks and limits apply.
+    if not options.dry_run or directory.list_new_units():
         await lock_properties(session, directory.list_property_ids())
+        await create_new_units(session, caller, directory)
         # Until the lock was granted, a unit could be deactivated, resized or deleted.
         directory.refresh_units(await load_units(session, org_id=caller.org_id))
     await plan_rows(

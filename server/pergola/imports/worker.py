@@ -82,15 +82,17 @@ def execute_job(job: ImportJob) -> Response:
 async def import_in_transaction(table: Table, job: ImportJob) -> ImportReport:
     engine = create_engine(job.settings, command_timeout=BULK_COMMAND_TIMEOUT_SECONDS)
     try:
-        async with AsyncSession(engine) as session, session.begin():
+        async with AsyncSession(engine) as session:
             # Access or the currency may have changed while the job was queued.
             caller = await reload_caller(session, job.caller, is_exclusive=False)
             caller.require_owner()
             # The rows are judged as of the request, like the timestamps from `job.now`.
             caller = replace(caller, today=job.caller.today)
-            return await import_table(
+            report = await import_table(
                 session, table, options=job.options, caller=caller, now=job.now
             )
+            await (session.rollback() if job.options.dry_run else session.commit())
+            return report
     finally:
         await engine.dispose()
 

@@ -11,6 +11,7 @@ from pergola.inventory.conflicts import describe_booking
 from pergola.inventory.models import UnitNight
 from pergola.properties.models import Unit
 from pergola.properties.queries import UNIT_HAS_BOOKINGS
+from pergola.properties.schemas import MAX_PROPERTIES_PER_ORG
 
 
 async def find_upcoming_stay(
@@ -76,4 +77,12 @@ async def require_no_bookings(session: AsyncSession, units: ColumnElement[bool])
     if await session.scalar(select(exists().select_from(Unit).where(units, UNIT_HAS_BOOKINGS))):
         raise ConflictError(
             "has_bookings", "a record with bookings cannot be deleted; set active to false instead"
+        )
+
+
+def require_property_count_within_limit(property_count: int) -> None:
+    if property_count > MAX_PROPERTIES_PER_ORG:
+        raise ConflictError(
+            "too_many_properties",
+            f"an organisation can have at most {MAX_PROPERTIES_PER_ORG} properties",
         )

@@ -15,7 +15,7 @@ from pergola.inventory.service_periods import load_service_periods, save_service
 from pergola.members.models import Member
 from pergola.properties import guards
 from pergola.properties.models import Property, Unit
-from pergola.properties.schemas import MAX_PROPERTIES_PER_ORG, PropertyCreate, PropertyUpdate
+from pergola.properties.schemas import PropertyCreate, PropertyUpdate
 from pergola.properties.unit_creation import add_units, index_by_name_field
 
 
@@ -30,11 +30,7 @@ async def create_property(session: AsyncSession, caller: Caller, *, body: Proper
         await require_same_units(session, record, body)
         return record.id
 
-    if len(caller.org_property_ids) >= MAX_PROPERTIES_PER_ORG:
-        raise ConflictError(
-            "too_many_properties",
-            f"an organisation can have at most {MAX_PROPERTIES_PER_ORG} properties",
-        )
+    guards.require_property_count_within_limit(len(caller.org_property_ids) + 1)
     await add_units(session, record, index_by_name_field(body.units), today=caller.today)
     await publish_property_change(session, caller, record.id)
     return record.id

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from pergola.members.models import Member
-from pergola.properties import service
+from pergola.properties import guards
 from tests.factories import (
     create_blocks,
     create_booking,
@@ -63,7 +63,7 @@ async def test_id_of_another_organisation_is_refused(accounts, hotel):
 
 
 async def test_property_count_is_limited(owner, hotel, monkeypatch):
-    monkeypatch.setattr(service, "MAX_PROPERTIES_PER_ORG", 1)
+    monkeypatch.setattr(guards, "MAX_PROPERTIES_PER_ORG", 1)
 
     response = await owner.post("/properties", json={"name": "Quinta"})
 

@@ -11,10 +11,11 @@ export function createImportState(document) {
     askedSteps: [],
     questions: [],
     listings: [],
+    unitAnswer: { choices: [], destination: null },
   };
 }
 
-/** The first step that still needs the owner. Units come last, because that step can create some. */
+/** The first step that still needs the owner. */
 export function findOpenStep({ options, report, result }) {
   if (result) return 'result';
   if (!report) return 'file';

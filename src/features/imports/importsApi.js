@@ -1,8 +1,6 @@
 import { ALL_TAGS, baseApi } from '../../api/baseApi';
 import { createUploadRequest } from '../../api/uploadRequest';
 
-/** @typedef {import('../../api/baseApi').Schemas['ImportReport']} ImportReport */
-
 export const { useUploadImportMutation } = baseApi.injectEndpoints({
   endpoints: (build) => ({
     // The server keeps no file, so every dry run and the import itself upload it again.

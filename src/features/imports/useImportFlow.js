@@ -46,10 +46,11 @@ export function useImportFlow() {
     else await previewImport(createImportState(document), {});
   }
 
-  function submitAnswer(answer) {
+  /** `answer` holds import options. `stateChanges` is what its step needs to show the answer again. */
+  function submitAnswer(answer, stateChanges) {
     // Another sheet is another table, to which no earlier answer applies.
     if ('sheet_name' in answer) return previewImport(createImportState(state.document), answer, step);
-    return previewImport(state, { ...state.options, ...answer }, step);
+    return previewImport({ ...state, ...stateChanges }, { ...state.options, ...answer }, step);
   }
 
   async function confirmImport() {

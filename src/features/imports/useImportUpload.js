@@ -9,7 +9,7 @@ export function useImportUpload() {
   const [error, setError] = useState(null);
   const requestRef = useRef(null);
 
-  /** Resolves with the report, or with undefined after a failure or an abort. */
+  /** @returns {Promise<import('../../api/baseApi').Schemas['ImportReport'] | undefined>} Undefined after a failure or an abort. */
   async function uploadDocument(document, options) {
     setError(null);
     setProgress(0);

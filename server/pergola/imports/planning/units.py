@@ -12,7 +12,7 @@ from pergola.errors import NotFoundError
 from pergola.imports.files.records import Record
 from pergola.imports.formats.text import collapse_whitespace, normalize_name
 from pergola.imports.responses import UnmatchedUnit
-from pergola.imports.schemas import ImportField
+from pergola.imports.schemas import ImportField, ImportOptions, PlannedUnit
 from pergola.properties.models import Property, Unit
 
 
@@ -44,18 +44,22 @@ def get_listing(record: Record) -> Listing:
 
 
 class UnitDirectory:
-    """The organisation's units by name, with the owner's `unit_mapping`."""
+    """The organisation's units by name, with the owner's `unit_mapping` and `new_units`."""
 
     def __init__(
-        self,
-        units: Iterable[OrgUnit],
-        property_names: Mapping[UUID, str],
-        unit_mapping: Mapping[str, list[UUID]],
+        self, units: list[OrgUnit], property_names: Mapping[UUID, str], options: ImportOptions
     ) -> None:
-        self.units_by_id = {unit.id: unit for unit in units}
+        self.saved_units = units
+        self.saved_property_ids = set(property_names)
+        saved_units_by_id = {unit.id: unit for unit in units}
+        # After a lost response, a repeated import finds its new units already saved.
+        self.new_units = [unit for unit in options.new_units if unit.id not in saved_units_by_id]
+        self.units_by_id = saved_units_by_id | {
+            unit.id: OrgUnit(**unit.model_dump(), is_active=True) for unit in self.new_units
+        }
         self.units_by_name: defaultdict[str, list[OrgUnit]] = defaultdict(list)
         self.units_by_property_name: defaultdict[str, list[OrgUnit]] = defaultdict(list)
-        for unit in self.units_by_id.values():
+        for unit in units:
             self.units_by_name[normalize_name(unit.name)].append(unit)
             self.units_by_property_name[normalize_name(unit.property_name)].append(unit)
         self.property_ids_by_name = {
@@ -63,7 +67,7 @@ class UnitDirectory:
         }
         self.mapped_units = {
             normalize_name(name): [self.get_unit(unit_id) for unit_id in dict.fromkeys(unit_ids)]
-            for name, unit_ids in unit_mapping.items()
+            for name, unit_ids in options.unit_mapping.items()
         }
         self.resolved_units: dict[Listing, list[OrgUnit] | None] = {}
 
@@ -97,7 +101,7 @@ class UnitDirectory:
         elif unit_name:
             matches = self.units_by_name[unit_name] or self.units_by_property_name[unit_name]
         else:
-            matches = list(self.units_by_id.values())
+            matches = self.saved_units
         return matches if len(matches) == 1 else None
 
     def describe_unmatched(self, records: Iterable[Record]) -> list[UnmatchedUnit]:
@@ -120,9 +124,20 @@ class UnitDirectory:
             max_guest_count=max(record.estimate_guest_count() for record in records),
         )
 
+    def list_resolved_units(self) -> list[OrgUnit]:
+        return [unit for units in self.resolved_units.values() for unit in units or ()]
+
     def list_property_ids(self) -> set[UUID]:
-        """Return the properties of every unit resolved so far."""
-        return {unit.property_id for units in self.resolved_units.values() for unit in units or ()}
+        """Return the saved properties of every unit resolved so far."""
+        return {unit.property_id for unit in self.list_resolved_units()} & self.saved_property_ids
+
+    def list_new_units(self) -> list[PlannedUnit]:
+        """Return the new units that have been resolved so far."""
+        resolved_ids = {unit.id for unit in self.list_resolved_units()}
+        return [unit for unit in self.new_units if unit.id in resolved_ids]
+
+    def list_new_property_ids(self) -> set[UUID]:
+        return {unit.property_id for unit in self.list_new_units()} - self.saved_property_ids
 
     def describe_mapping(self) -> dict[str, list[UUID]]:
         return {
@@ -149,10 +164,10 @@ async def load_units(session: AsyncSession, *, org_id: UUID) -> list[OrgUnit]:
 
 
 async def load_unit_directory(
-    session: AsyncSession, *, org_id: UUID, unit_mapping: Mapping[str, list[UUID]]
+    session: AsyncSession, *, org_id: UUID, options: ImportOptions
 ) -> UnitDirectory:
     units = await load_units(session, org_id=org_id)
     properties = await session.execute(
         select(Property.id, Property.name).where(Property.org_id == org_id)
     )
-    return UnitDirectory(units, dict(properties.all()), unit_mapping)
+    return UnitDirectory(units, dict(properties.all()), options)

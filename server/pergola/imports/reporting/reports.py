@@ -104,6 +104,8 @@ async def build_report(
         changed_count=len(outcomes.changed_rows),
         refused_count=len(outcomes.refusals),
         skipped_count=outcomes.skipped_count,
+        new_unit_count=len(directory.list_new_units()),
+        new_property_count=len(directory.list_new_property_ids()),
         summary=summarize_rows(accepted_rows, caller.currency_precision),
         preview_rows=list_preview_rows(accepted_rows, caller.currency_precision),
         errors=await describe_refusals(

@@ -20,35 +20,26 @@ export function QuestionHeading({ flow, title, message }) {
 }
 
 /** A question's screen. `incompleteReason` disables the main button and says what is missing. */
-export function QuestionFrame({
-  flow,
-  submitLabel,
-  incompleteReason,
-  onSubmit,
-  isSaving = false,
-  error = flow.error,
-  children,
-}) {
+export function QuestionFrame({ flow, incompleteReason, onSubmit, children }) {
   const { t } = useTranslation('imports');
   const note = useWriteDisabledReason() ?? incompleteReason;
   const previousStep = findPreviousStep(flow, flow.step);
-  const isBusy = isSaving || flow.isUploading;
 
   const footer = (
     <>
       <UploadProgress progress={flow.progress} />
-      {error ? <Notice message={describeUploadError(error)} /> : null}
+      {flow.error ? <Notice message={describeUploadError(flow.error)} /> : null}
       <ButtonRow note={note}>
         <Button
           variant="secondary"
           label={t('common:actions.back')}
-          disabled={isBusy}
+          disabled={flow.isUploading}
           onPress={() => (previousStep ? flow.openStep(previousStep) : flow.resetImport())}
         />
         <Button
-          label={submitLabel ?? t('continue')}
+          label={t('continue')}
           disabled={Boolean(note)}
-          loading={isBusy}
+          loading={flow.isUploading}
           onPress={onSubmit}
           className="flex-1"
         />

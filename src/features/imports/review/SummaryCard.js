@@ -5,14 +5,12 @@ import { formatDateRange } from '../../../utils/dateFormats';
 import { formatNumber } from '../../../utils/numbers';
 import { useMoneyFormatter, useToday } from '../../session/sessionHooks';
 
-function Totals({ summary }) {
+function Totals({ report: { summary, new_property_count: newPropertyCount, new_unit_count: newUnitCount } }) {
   const { t } = useTranslation('imports');
   const formatAmount = useMoneyFormatter();
   const today = useToday();
-  const renderUncounted = (status) =>
-    summary[`${status}_count`] > 0 ? (
-      <LabeledValue label={t(`review.${status}`)} value={formatNumber(summary[`${status}_count`])} />
-    ) : null;
+  const renderCount = (key, count) =>
+    count > 0 ? <LabeledValue label={t(key)} value={formatNumber(count)} /> : null;
   return (
     <>
       <Divider className="my-3" />
@@ -22,8 +20,10 @@ function Totals({ summary }) {
       />
       <LabeledValue label={t('review.nights')} value={formatNumber(summary.nights_sold)} />
       <LabeledValue label={t('review.revenue')} value={formatAmount(summary.room_revenue)} />
-      {renderUncounted('pending')}
-      {renderUncounted('cancelled')}
+      {renderCount('review.pending', summary.pending_count)}
+      {renderCount('review.cancelled', summary.cancelled_count)}
+      {renderCount('review.newProperties', newPropertyCount)}
+      {renderCount('review.newUnits', newUnitCount)}
     </>
   );
 }
@@ -40,7 +40,7 @@ export function SummaryCard({ document, report }) {
       <AppText variant="secondary" tone="mutedText">
         {t(count > 0 ? 'review.subtitle' : 'review.emptySubtitle', { count: report.row_count })}
       </AppText>
-      {count > 0 ? <Totals summary={report.summary} /> : null}
+      {count > 0 ? <Totals report={report} /> : null}
     </Card>
   );
 }

@@ -83,7 +83,10 @@ function ListingChoices({ listing, units, choice, onChange }) {
           choiceRole="checkbox"
           icon="bed-outline"
           label={unit.name}
-          description={joinDetails([unit.propertyName, t('units.capacity', { count: unit.max_guests })])}
+          description={joinDetails([
+            unit.propertyName,
+            t('properties:unit.capacity', { count: unit.max_guests }),
+          ])}
           selected={unitIds.includes(unit.id)}
           onPress={() => toggleUnit(unit)}
         />

@@ -5,7 +5,7 @@ import { Button, Notice, SelectField } from '../../../components';
 import { useScope } from '../../scope/useScope';
 import { useOrganisation } from '../../session/sessionHooks';
 import { QuestionHeading } from '../questions/QuestionFrame';
-import { NEW_PROPERTY, SEPARATE_PROPERTIES } from './unitPlan';
+import { NEW_PROPERTY, SEPARATE_PROPERTIES } from './unitMapping';
 
 function DestinationField(fieldProps) {
   const { t } = useTranslation('imports');

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { LIST_CONTENT_STYLE, SkeletonList, useConfirm } from '../../../components';
+import { LIST_CONTENT_STYLE, SkeletonList } from '../../../components';
 import { joinDetails } from '../../../utils/text';
 import { QueryView } from '../../connectivity/QueryView';
 import { usePropertiesQuery } from '../../scope/scopeApi';
@@ -10,17 +10,16 @@ import { ImportFrame } from '../ImportFrame';
 import { AnswerRow, describeMatch, describeOmission } from '../questions/AnswerRow';
 import { QuestionFrame } from '../questions/QuestionFrame';
 import { ListingSheet } from './ListingSheet';
-import { getCapacity } from './unitPlan';
+import { getCapacity } from './unitMapping';
 import { UnitsHeader } from './UnitsHeader';
 import { useUnitChoices } from './useUnitChoices';
-import { useUnitCreation } from './useUnitCreation';
 
 function ListingRow({ listing, choice, units, onPress }) {
   const { t } = useTranslation('imports');
 
   function describeChoice({ unitIds, newUnitCount }) {
     if (newUnitCount) {
-      const capacity = t('units.capacity', { count: getCapacity(listing) });
+      const capacity = t('properties:unit.capacity', { count: getCapacity(listing) });
       const text = joinDetails([t('units.newUnits', { count: newUnitCount }), capacity]);
       return { icon: 'add-circle', text, tone: 'inHouse' };
     }
@@ -43,39 +42,17 @@ function ListingRow({ listing, choice, units, onPress }) {
 function UnitsForm({ flow, properties }) {
   const { t } = useTranslation('imports');
   const unitChoices = useUnitChoices(flow, properties);
-  const { listings, openCount, choices, setChoice, plan } = unitChoices;
-  const { saveGroups, isSaving, error } = useUnitCreation();
-  const { confirm, confirmDialog } = useConfirm();
+  const { listings, openCount, getChoice, setChoice, submitChoices } = unitChoices;
   const [openListing, setOpenListing] = useState(null);
   const units = properties.flatMap((property) =>
     property.units.map((unit) => ({ ...unit, propertyName: property.name })),
   );
 
-  function confirmCreation() {
-    return confirm({
-      title: t('units.confirm.title', { count: plan.newUnitCount }),
-      message: t(plan.newPropertyCount > 0 ? 'units.confirm.withProperties' : 'units.confirm.message', {
-        count: plan.newPropertyCount,
-        name: plan.groups.find(({ isNew }) => isNew)?.name,
-      }),
-      confirmLabel: t('units.confirm.action'),
-    });
-  }
-
-  async function submitUnits() {
-    if (plan.newUnitCount > 0 && !(await confirmCreation())) return;
-    if (await saveGroups(plan.groups))
-      flow.submitAnswer({ unit_mapping: { ...flow.options.unit_mapping, ...plan.unitMapping } });
-  }
-
   return (
     <QuestionFrame
       flow={flow}
-      submitLabel={plan.newUnitCount > 0 ? t('units.submit', { count: plan.newUnitCount }) : undefined}
       incompleteReason={openCount > 0 ? t('units.incomplete', { count: openCount }) : undefined}
-      isSaving={isSaving}
-      error={error}
-      onSubmit={submitUnits}
+      onSubmit={submitChoices}
     >
       <FlatList
         data={listings}
@@ -85,7 +62,7 @@ function UnitsForm({ flow, properties }) {
         renderItem={({ item: listing }) => (
           <ListingRow
             listing={listing}
-            choice={choices.get(listing.source_name)}
+            choice={getChoice(listing)}
             units={units}
             onPress={() => setOpenListing(listing)}
           />
@@ -94,11 +71,10 @@ function UnitsForm({ flow, properties }) {
       <ListingSheet
         listing={openListing}
         units={units}
-        choice={choices.get(openListing?.source_name)}
+        choice={openListing && getChoice(openListing)}
         onChange={(choice) => setChoice(openListing, choice)}
         onClose={() => setOpenListing(null)}
       />
-      {confirmDialog}
     </QuestionFrame>
   );
 }
@@ -108,7 +84,7 @@ export function UnitsStep({ flow }) {
   if (query.currentData) return <UnitsForm flow={flow} properties={query.currentData} />;
   return (
     <ImportFrame>
-      <QueryView query={query} skeleton={<SkeletonList />} />
+      <QueryView query={query} skeleton={<SkeletonList className="p-4" />} />
     </ImportFrame>
   );
 }

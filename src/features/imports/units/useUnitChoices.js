@@ -1,63 +1,61 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useOrganisation } from '../../session/sessionHooks';
-import { getDefaultDestination, planUnits } from './unitPlan';
+import { getDefaultDestination, buildUnitOptions } from './unitMapping';
 
-function createIdCache() {
-  const idsByKey = new Map();
-  return (key) => {
-    if (!idsByKey.has(key)) idsByKey.set(key, randomUUID());
-    return idsByKey.get(key);
-  };
+/** The listings that the report matched. One that was never asked about has only its name. */
+function listMatchedListings({ report, listings, options }) {
+  const askedListingsByName = new Map(listings.map((listing) => [listing.source_name, listing]));
+  const newUnitIds = new Set(options.new_units?.map(({ id }) => id));
+  return Object.entries(report.unit_mapping).flatMap(([name, unitIds]) => {
+    if (askedListingsByName.has(name)) return askedListingsByName.get(name);
+    // Any other name that reaches a new unit is a second spelling of an asked listing.
+    return unitIds.some((id) => newUnitIds.has(id)) ? [] : { source_name: name };
+  });
 }
 
-/** The unmatched listings, or when there are none, all of them. One that matched by name has no details. */
-function listListings({ report, listings }) {
-  if (report.unmatched_units.length > 0) return report.unmatched_units;
-  const listingsByName = new Map(listings.map((listing) => [listing.source_name, listing]));
-  return Object.keys(report.unit_mapping).map((name) => listingsByName.get(name) ?? { source_name: name });
-}
+const chooseNewUnits = (listings) => listings.map((listing) => [listing, { newUnitCount: 1 }]);
 
-function chooseNewUnits(listings) {
-  return listings.map((listing) => [listing.source_name, { newUnitCount: 1 }]);
-}
+/** Keys `[listing, choice]` pairs by source name. A later pair replaces an earlier one. */
+const indexChoices = (pairs) => new Map(pairs.map((pair) => [pair[0].source_name, pair]));
 
-function createInitialChoices(report, properties) {
-  const hasUnits = properties.some(({ units }) => units.length > 0);
-  const matches = Object.entries(report.unit_mapping).map(([name, unitIds]) => [name, { unitIds }]);
-  return new Map([...matches, ...(hasUnits ? [] : chooseNewUnits(report.unmatched_units))]);
-}
-
-/** The owner's choice for each listing, and the plan that results. */
+/** The owner's choice for each listing. The server's match applies until the owner changes it. */
 export function useUnitChoices(flow, properties) {
   const { name: organisationName } = useOrganisation();
+  const { report, unitAnswer } = flow;
+  const hasUnits = properties.some(({ units }) => units.length > 0);
   const activeProperties = properties.filter(({ active }) => active);
-  const [getId] = useState(createIdCache);
-  const [choices, setChoices] = useState(() => createInitialChoices(flow.report, properties));
-  const [destination, setDestination] = useState(() => getDefaultDestination(flow.report, activeProperties));
-  const listings = listListings(flow);
-  const openListings = listings.filter((listing) => !choices.has(listing.source_name));
+  const [choicesByName, setChoicesByName] = useState(() =>
+    indexChoices([...(hasUnits ? [] : chooseNewUnits(report.unmatched_units)), ...unitAnswer.choices]),
+  );
+  const [destination, setDestination] = useState(
+    unitAnswer.destination ?? getDefaultDestination(report, activeProperties),
+  );
+  const addChoices = (pairs) => setChoicesByName(indexChoices([...choicesByName.values(), ...pairs]));
 
-  /** An undefined `choice` leaves the listing unanswered. */
-  function setChoice(listing, choice) {
-    const nextChoices = new Map(choices);
-    if (choice) nextChoices.set(listing.source_name, choice);
-    else nextChoices.delete(listing.source_name);
-    setChoices(nextChoices);
+  function getChoice({ source_name: name }) {
+    if (choicesByName.has(name)) return choicesByName.get(name)[1];
+    return Object.hasOwn(report.unit_mapping, name) ? { unitIds: report.unit_mapping[name] } : undefined;
   }
 
+  function submitChoices() {
+    const choices = [...choicesByName.values()].filter(([, choice]) => choice);
+    const options = buildUnitOptions(choices, { destination, properties, organisationName });
+    flow.submitAnswer(options, { unitAnswer: { choices, destination } });
+  }
+
+  const listings = report.unmatched_units.length > 0 ? report.unmatched_units : listMatchedListings(flow);
+  const openListings = listings.filter((listing) => !getChoice(listing));
   return {
     listings,
     openCount: openListings.length,
-    choices,
-    setChoice,
-    chooseNewUnitsForRest: () => setChoices(new Map([...choices, ...chooseNewUnits(openListings)])),
-    needsDestination: listings.some(
-      (listing) => !listing.property_name && choices.get(listing.source_name)?.newUnitCount,
-    ),
+    getChoice,
+    /** An undefined `choice` leaves the listing unanswered. */
+    setChoice: (listing, choice) => addChoices([[listing, choice]]),
+    chooseNewUnitsForRest: () => addChoices(chooseNewUnits(openListings)),
+    needsDestination: listings.some((listing) => !listing.property_name && getChoice(listing)?.newUnitCount),
     destination,
     setDestination,
-    plan: planUnits(listings, choices, { destination, properties, organisationName, getId }),
+    submitChoices,
   };
 }

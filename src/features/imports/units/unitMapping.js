@@ -1,5 +1,8 @@
+import { randomUUID } from 'expo-crypto';
+
 import { i18n } from '../../../locales/i18n';
 import { clampNumber } from '../../../utils/numbers';
+import { MAX_GUEST_COUNT } from '../../properties/unitPlan';
 
 /**
  * A listing is an `UnmatchedUnit` of a report. Its choice is `{ unitIds }`, where an empty list skips its
@@ -13,7 +16,6 @@ export const NEW_PROPERTY = 'new';
 // Leaves room for a number suffix within the server's limit of 100.
 const MAX_NAME_LENGTH = 96;
 const MIN_DEFAULT_CAPACITY = 2;
-const MAX_CAPACITY = 100;
 
 const findByName = (records, name) =>
   records.find((record) => record.name.toLowerCase() === name.toLowerCase());
@@ -27,7 +29,7 @@ function truncateName(name) {
 }
 
 export function getCapacity(listing) {
-  return clampNumber(listing.max_guest_count, MIN_DEFAULT_CAPACITY, MAX_CAPACITY);
+  return clampNumber(listing.max_guest_count, MIN_DEFAULT_CAPACITY, MAX_GUEST_COUNT);
 }
 
 /** Airbnb and Vrbo list whole homes, as does a file with a property column and no unit column. */
@@ -37,11 +39,11 @@ export function getDefaultDestination({ source, column_mapping: columns }, activ
 }
 
 function resolveNames(listing, { destination, properties, organisationName }) {
-  const wholePropertyName = i18n.t('imports:units.wholeProperty');
+  const wholePropertyName = i18n.t('properties:wholeUnitName');
   const unitName = listing.unit_name || wholePropertyName;
   const propertyId = listing.property_name ? listing.property_id : destination;
   const property = properties.find(({ id }) => id === propertyId);
-  if (property) return { property, propertyName: property.name, unitName };
+  if (property) return { propertyId, propertyName: property.name, unitName };
   if (listing.property_name) return { propertyName: listing.property_name, unitName };
   if (destination === SEPARATE_PROPERTIES && listing.unit_name)
     return { propertyName: listing.unit_name, unitName: wholePropertyName };
@@ -53,44 +55,43 @@ function listUnitNames(name, count) {
 }
 
 /**
- * Returns the records to create, grouped by property, and the `unit_mapping` that holds once they exist.
- * A record whose name exists is reused, and `getId(key)` is stable, so a retry creates nothing twice.
+ * Converts `[listing, choice]` pairs to import options. A property or unit whose name exists is reused.
+ *
+ * @returns {{unit_mapping: Record<string, string[]>, new_units: import('../../../api/baseApi').Schemas['PlannedUnit'][]}}
  */
-export function planUnits(listings, choices, { getId, ...context }) {
-  const groupsById = new Map();
+export function buildUnitOptions(listingChoices, context) {
+  const properties = context.properties.map(({ id, name, units }) => ({ id, name, units: [...units] }));
+  const newUnits = [];
 
-  function getGroup({ property, propertyName }) {
+  function resolveProperty({ propertyId, propertyName }) {
     const name = truncateName(propertyName);
-    const existing = property ?? findByName(context.properties, name);
-    const id = existing?.id ?? getId(name.toLowerCase());
-    if (!groupsById.has(id))
-      groupsById.set(id, { id, name, isNew: !existing, existingUnits: existing?.units ?? [], units: [] });
-    return groupsById.get(id);
+    const knownProperty = properties.find(({ id }) => id === propertyId) ?? findByName(properties, name);
+    if (knownProperty) return knownProperty;
+    const property = { id: randomUUID(), name, units: [] };
+    properties.push(property);
+    return property;
+  }
+
+  function resolveUnit(property, name, capacity) {
+    const knownUnit = findByName(property.units, name);
+    if (knownUnit) return knownUnit;
+    const unit = { id: randomUUID(), name, max_guests: capacity };
+    property.units.push(unit);
+    newUnits.push({ ...unit, property_id: property.id, property_name: property.name });
+    return unit;
   }
 
   function planListing(listing, newUnitCount) {
     const names = resolveNames(listing, context);
-    const group = getGroup(names);
-    return listUnitNames(truncateName(names.unitName), newUnitCount).map((name) => {
-      const knownUnit = findByName(group.existingUnits, name) ?? findByName(group.units, name);
-      if (knownUnit) return knownUnit.id;
-      const id = getId(`${group.id}/${name}`);
-      group.units.push({ id, name, max_guests: getCapacity(listing) });
-      return id;
-    });
+    const property = resolveProperty(names);
+    return listUnitNames(truncateName(names.unitName), newUnitCount).map(
+      (name) => resolveUnit(property, name, getCapacity(listing)).id,
+    );
   }
 
-  const mappingEntries = listings
-    .filter((listing) => choices.has(listing.source_name))
-    .map((listing) => {
-      const { unitIds, newUnitCount } = choices.get(listing.source_name);
-      return [listing.source_name, unitIds ?? planListing(listing, newUnitCount)];
-    });
-  const groups = [...groupsById.values()].filter(({ units }) => units.length > 0);
-  return {
-    groups,
-    unitMapping: Object.fromEntries(mappingEntries),
-    newUnitCount: groups.reduce((total, { units }) => total + units.length, 0),
-    newPropertyCount: groups.filter(({ isNew }) => isNew).length,
-  };
+  const mappingEntries = listingChoices.map(([listing, { unitIds, newUnitCount }]) => [
+    listing.source_name,
+    unitIds ?? planListing(listing, newUnitCount),
+  ]);
+  return { unit_mapping: Object.fromEntries(mappingEntries), new_units: newUnits };
 }
