@@ -80,7 +80,7 @@ test('reports with long names and large amounts', async ({ openDevice, owner }) 
 test('dashboard periods', async ({ openDevice, demoOwner }) => {
   const page = await openDevice(demoOwner);
   await selectSegment(page, 'Last 30 days');
-  await captureText(page, 'dashboard-last-30-days', 'Against the same dates');
+  await captureText(page, 'dashboard-last-30-days', /on last year$/);
   await selectSegment(page, 'This year');
   await captureText(page, 'dashboard-this-year', 'Weekly occupancy');
 });

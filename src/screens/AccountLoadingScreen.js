@@ -8,7 +8,7 @@ import { SignOutLink } from '../features/session/SignOutLink';
 /** Shown between sign-in and the first response of GET /me, which replaces it. */
 export function AccountLoadingScreen() {
   const { t } = useTranslation('session');
-  const skeleton = <SkeletonList rowCount={3} />;
+  const skeleton = <SkeletonList rowCount={3} className="p-4" />;
   return (
     <StackScreen title={t('signIn.title')} headerRight={<SignOutLink />}>
       <QueryView query={useGetMeQuery()} skeleton={skeleton}>

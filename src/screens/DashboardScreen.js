@@ -9,7 +9,7 @@ import { FrontDeskShortcuts } from '../features/dashboard/FrontDeskShortcuts';
 import { MonthToDateCards } from '../features/dashboard/MonthToDateCards';
 import { NoBookingsCard } from '../features/dashboard/NoBookingsCard';
 import { PeriodCard } from '../features/dashboard/PeriodCard';
-import { PropertyPrompt } from '../features/dashboard/PropertyPrompt';
+import { PropertyChoiceCard } from '../features/dashboard/PropertyChoiceCard';
 import { TonightCard } from '../features/dashboard/TonightCard';
 import { useFrontDeskQuery } from '../features/frontDesk/frontDeskApi';
 import { DEFAULT_PERIOD } from '../features/performance/PeriodControl';
@@ -53,7 +53,7 @@ export function DashboardScreen() {
             )}
           </QueryView>
         ) : (
-          <PropertyPrompt />
+          <PropertyChoiceCard />
         )}
         <FrontDeskShortcuts lists={frontDeskQuery.currentData} />
       </ScopeGate>

@@ -1,23 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { displayToast, FormTextField, TextField } from '../components';
+import { FormTextField, TextField } from '../components';
 import { useUpdateProfileMutation } from '../features/account/accountApi';
 import { EditorScreen } from '../features/editor/EditorScreen';
 import { MAX_NAME_LENGTH } from '../features/editor/NameField';
 import { useEditor } from '../features/editor/useEditor';
 import { useUser } from '../features/session/sessionHooks';
 
-export function ProfileEditorScreen({ navigation }) {
+export function ProfileEditorScreen() {
   const { t } = useTranslation('settings');
   const { name, email } = useUser();
   const [updateProfile] = useUpdateProfileMutation();
   const editor = useEditor({
     values: { name },
     onSave: (values) => updateProfile(values).unwrap(),
-    onSaved() {
-      navigation.goBack();
-      displayToast({ message: t('profile.saved') });
-    },
+    getSavedMessage: () => t('profile.saved'),
   });
 
   return (

@@ -16,9 +16,9 @@ export function AccountDeletionForm({ organisationsToDelete }) {
   const [deleteAccount] = useDeleteAccountMutation();
   const editor = useEditor({
     defaultValues: { confirmation: '' },
-    // Without a confirmation the server refuses to delete an organisation that this screen did not name.
-    onSave: () => deleteAccount({ confirmation: organisationsToDelete.length > 0 ? email : '' }).unwrap(),
-    onSaved() {
+    async onSave() {
+      // Without a confirmation the server refuses to delete an organisation that this screen did not name.
+      await deleteAccount({ confirmation: organisationsToDelete.length > 0 ? email : '' }).unwrap();
       dispatch(signOut());
       displayToast({ message: t('deletion.deleted') });
     },

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Card, Metric, SectionHeader } from '../../components';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { Card, Metric, SectionHeader } from '../../components';
 import { ROUTES } from '../../navigation/routes';
 import { formatNightRange } from '../../utils/dateFormats';
 import { QuerySection } from '../connectivity/QuerySection';
@@ -15,43 +14,36 @@ import { useMoneyFormatter } from '../session/sessionHooks';
 import { PeriodFiguresSkeleton } from './DashboardSkeleton';
 import { OccupancyTrend } from './OccupancyTrend';
 
-// The first label is the longer one, and needs the extra width on a narrow screen.
-const METRIC_CLASSES = { gbv: 'flex-[8]', nights_sold: 'flex-[7]' };
+// The first label is the longer one, and needs more than half of a narrow screen.
+const METRIC_CLASSES = { gbv: 'min-w-32 flex-1', nights_sold: 'flex-1' };
 
 /** A period always holds today, so its years are left out, which keeps the range on one line. */
 function formatPeriodDates(period) {
   return formatNightRange(period).replace(/ \d{4}/g, '');
 }
 
+/** @param {{stats: import('../../api/baseApi').Schemas['Stats']}} props */
 function PeriodTotals({ stats: { period, period_to_date: periodToDate, change, today } }) {
   const { t } = useTranslation('dashboard');
   const formatAmount = useMoneyFormatter();
   const { explainMetric, explanationSheet } = useMetricExplanation();
   // The totals include nights booked ahead, but the changes cover only the elapsed dates.
-  const coverage = periodToDate.end_date < period.end_date ? 'elapsedDates' : 'wholePeriod';
-  // A narrow screen has no room for "on last year", which the note below also says.
-  const deltaContext = useIsNarrowScreen() && coverage === 'wholePeriod' ? undefined : coverage;
-  const noBaseDelta = { direction: 'flat', text: t('noneLastYear') };
+  const context = periodToDate.end_date < period.end_date ? 'elapsedDates' : 'wholePeriod';
+  const zeroBaseDelta = { direction: 'flat', text: t('noneLastYear') };
+  const comparisonNote = change && t('comparisonNote', { dates: formatNightRange(periodToDate, today) });
 
   return (
-    <View className="gap-1">
-      <View className="flex-row gap-2">
-        {Object.entries(METRIC_CLASSES).map(([metric, className]) => (
-          <Metric
-            key={metric}
-            label={t(`performance:metrics.${metric}.label`)}
-            value={formatMetric(period, metric, formatAmount)}
-            delta={change && (describeChange(change[metric], { context: deltaContext }) ?? noBaseDelta)}
-            onPress={() => explainMetric(metric)}
-            className={className}
-          />
-        ))}
-      </View>
-      {change ? (
-        <AppText variant="caption" tone="mutedText">
-          {t(`comparisonNote.${coverage}`, { dates: formatNightRange(periodToDate, today) })}
-        </AppText>
-      ) : null}
+    <View className="flex-row gap-2">
+      {Object.entries(METRIC_CLASSES).map(([metric, className]) => (
+        <Metric
+          key={metric}
+          label={t(`performance:metrics.${metric}.label`)}
+          value={formatMetric(period, metric, formatAmount)}
+          delta={change && (describeChange(change[metric], { context }) ?? zeroBaseDelta)}
+          onPress={() => explainMetric(metric, comparisonNote)}
+          className={className}
+        />
+      ))}
       {explanationSheet}
     </View>
   );

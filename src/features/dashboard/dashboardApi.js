@@ -13,7 +13,11 @@ const { useGetStatsQuery } = baseApi.injectEndpoints({
   }),
 });
 
-/** The selected scope's figures for `period`. Skipped when the member cannot read that scope's analytics. */
+/**
+ * The selected scope's figures for `period`. Skipped when the member cannot read that scope's analytics.
+ *
+ * @returns {{currentData?: import('../../api/baseApi').Schemas['Stats']}}
+ */
 export function useStatsQuery(period) {
   const { scope, canReadAnalytics } = useScope();
   const query = useGetStatsQuery(canReadAnalytics ? { scope, period } : skipToken);

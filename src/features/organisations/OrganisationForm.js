@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { displayToast } from '../../components';
 import { EditorScreen } from '../editor/EditorScreen';
 import { EditorSection } from '../editor/EditorSection';
 import { useEditor } from '../editor/useEditor';
@@ -13,7 +11,6 @@ import { useUpdateOrganisationMutation } from './organisationsApi';
 
 export function OrganisationForm() {
   const { t } = useTranslation('settings');
-  const navigation = useNavigation();
   const { id, name, currency, timezone } = useOrganisation();
   const { currentData: properties = [] } = useRefreshedPropertiesQuery();
   const hasBookings = properties.some((property) => property.has_bookings);
@@ -21,10 +18,7 @@ export function OrganisationForm() {
   const editor = useEditor({
     values: { name, currency, timezone },
     onSave: (_, changes) => updateOrganisation({ id, ...changes }).unwrap(),
-    onSaved() {
-      navigation.goBack();
-      displayToast({ message: t('organisation.saved') });
-    },
+    getSavedMessage: () => t('organisation.saved'),
   });
 
   // A currency that was chosen just before the first booking arrived must remain changeable, to be undone.

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { BreakdownRow } from '../../components';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { joinDetails } from '../../utils/text';
 import { useMoneyFormatter } from '../session/sessionHooks';
 import { describeChange } from './changeDescriptions';
@@ -11,11 +10,12 @@ import { ReportCard } from './ReportCard';
 export function PaceCard({ report: { pace }, onExplain }) {
   const { t } = useTranslation('performance');
   const formatAmount = useMoneyFormatter();
-  const isNarrowScreen = useIsNarrowScreen();
   const hasPreviousYear = pace.some((entry) => entry.previous_year);
 
-  function listSales(sales) {
-    return [formatAmount(sales.room_revenue), formatNightCount(sales.nights_sold)];
+  function describeSales({ nights_sold: nightCount, previous_year: previous }) {
+    if (!previous) return formatNightCount(nightCount);
+    const value = joinDetails([formatAmount(previous.room_revenue), formatNightCount(previous.nights_sold)]);
+    return `${formatNightCount(nightCount)}\n${t('comparison.previous', { value })}`;
   }
 
   return (
@@ -24,11 +24,8 @@ export function PaceCard({ report: { pace }, onExplain }) {
         <BreakdownRow
           key={entry.day_count}
           title={t('pace.window', { count: entry.day_count })}
-          value={isNarrowScreen ? listSales(entry).join('\n') : joinDetails(listSales(entry))}
-          caption={
-            entry.previous_year &&
-            t('comparison.previous', { value: joinDetails(listSales(entry.previous_year)) })
-          }
+          value={formatAmount(entry.room_revenue)}
+          caption={describeSales(entry)}
           delta={entry.change && describeChange(entry.change.room_revenue)}
           onPress={() => onExplain('pace')}
         />

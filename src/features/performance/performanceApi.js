@@ -11,6 +11,7 @@ const { useGetPerformanceQuery } = baseApi.injectEndpoints({
   }),
 });
 
+/** @returns {{currentData?: import('../../api/baseApi').Schemas['Performance']}} */
 export function usePerformanceQuery(period) {
   const { scope } = useScope();
   return useOfflineCache(`performance/${scope}/${period}`, useGetPerformanceQuery({ scope, period }));

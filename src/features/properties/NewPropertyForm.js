@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { displayToast } from '../../components';
 import { EditorScreen } from '../editor/EditorScreen';
 import { EditorSection } from '../editor/EditorSection';
 import { useEditor } from '../editor/useEditor';
@@ -16,7 +14,6 @@ const LAYOUTS = ['whole', 'numbered', 'named'];
 
 export function NewPropertyForm() {
   const { t } = useTranslation('properties');
-  const navigation = useNavigation();
   const [addProperty] = useAddPropertyMutation();
   const [defaultValues] = useState(() => ({
     id: randomUUID(),
@@ -28,10 +25,7 @@ export function NewPropertyForm() {
     defaultValues,
     onSave: ({ id, name, locality, ...plan }) =>
       addProperty({ id, name, locality, units: listPlannedUnits(plan, t('wholeUnitName')) }).unwrap(),
-    onSaved({ name }) {
-      navigation.goBack();
-      displayToast({ message: t('property.added', { name }) });
-    },
+    getSavedMessage: ({ name }) => t('property.added', { name }),
   });
 
   return (

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { displayToast } from '../../components';
 import { EditorScreen } from '../editor/EditorScreen';
 import { useEditor } from '../editor/useEditor';
 import { useCreateUnitsMutation } from './propertiesApi';
@@ -14,7 +12,6 @@ const LAYOUTS = ['numbered', 'named'];
 
 export function NewUnitsForm({ property }) {
   const { t } = useTranslation('properties');
-  const navigation = useNavigation();
   const [createUnits] = useCreateUnitsMutation();
   // A retry after a lost response must pass validation and repeat its ids, so both outlive an attempt.
   const [takenNames] = useState(() => property.units.map(({ name }) => name));
@@ -34,10 +31,7 @@ export function NewUnitsForm({ property }) {
     }),
     onSave: (plan) =>
       createUnits({ property_id: property.id, units: listPlannedUnits(plan).map(addUnitId) }).unwrap(),
-    onSaved(units) {
-      navigation.goBack();
-      displayToast({ message: t('units.added', { count: units.length }) });
-    },
+    getSavedMessage: (units) => t('units.added', { count: units.length }),
   });
 
   return (

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { displayToast } from '../../components';
 import { ROUTES } from '../../navigation/routes';
 import { EditorScreen } from '../editor/EditorScreen';
 import { EditorSection } from '../editor/EditorSection';
@@ -13,23 +11,18 @@ import { PropertyFields } from './PropertyFields';
 
 export function PropertyForm({ property }) {
   const { t } = useTranslation('properties');
-  const navigation = useNavigation();
   const { id, name, locality } = property;
   const [editProperty] = useEditPropertyMutation();
   const [deleteProperty] = useDeletePropertyMutation();
   const editor = useEditor({
     values: { name, locality },
     onSave: (_, changes) => editProperty({ id, ...changes }).unwrap(),
-    onSaved() {
-      navigation.goBack();
-      displayToast({ message: t('property.saved') });
-    },
+    getSavedMessage: () => t('property.saved'),
   });
 
   async function handleDelete() {
     await deleteProperty(id).unwrap();
-    editor.allowLeaving();
-    navigation.popTo(ROUTES.properties);
+    editor.closeEditor(ROUTES.properties);
   }
 
   return (

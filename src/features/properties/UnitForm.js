@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { displayToast, FormSwitchField } from '../../components';
+import { FormSwitchField } from '../../components';
 import { EditorScreen } from '../editor/EditorScreen';
 import { NameField } from '../editor/NameField';
 import { useEditor } from '../editor/useEditor';
@@ -13,24 +12,19 @@ import { ServiceDateField } from './ServiceDateField';
 
 export function UnitForm({ unit }) {
   const { t } = useTranslation('properties');
-  const navigation = useNavigation();
   const { id, name, max_guests, in_service_from, active } = unit;
   const [updateUnit] = useUpdateUnitMutation();
   const [deleteUnit] = useDeleteUnitMutation();
   const editor = useEditor({
     values: { name, max_guests, in_service_from, active },
     onSave: (_, changes) => updateUnit({ id, ...changes }).unwrap(),
-    onSaved() {
-      navigation.goBack();
-      displayToast({ message: t('unit.saved') });
-    },
+    getSavedMessage: () => t('unit.saved'),
   });
   const { form } = editor;
 
   async function handleDelete() {
     await deleteUnit(id).unwrap();
-    editor.allowLeaving();
-    navigation.goBack();
+    editor.closeEditor();
   }
 
   return (

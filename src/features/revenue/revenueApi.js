@@ -19,12 +19,14 @@ const { useGetDailyRevenueQuery, useGetMonthlyRevenueQuery } = baseApi.injectEnd
 
 // Only the current month and year are stored, so that paging through history evicts no front desk list.
 
+/** @returns {{currentData?: import('../../api/baseApi').Schemas['DailyRevenue']}} */
 export function useDailyRevenueQuery(month) {
   const { scope } = useScope();
   const cacheKey = month === getMonth(useToday()) ? `revenue/${scope}/${month}` : null;
   return useOfflineCache(cacheKey, useGetDailyRevenueQuery({ scope, month }));
 }
 
+/** @returns {{currentData?: import('../../api/baseApi').Schemas['MonthlyRevenue']}} */
 export function useMonthlyRevenueQuery(year) {
   const { scope } = useScope();
   const cacheKey = year === getYear(useToday()) ? `revenue/${scope}/${year}` : null;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components';
+import { EmptyState, TextLink } from '../../components';
 import { ROUTES } from '../../navigation/routes';
 import { useIsOwner } from '../session/sessionHooks';
 import { usePropertiesQuery } from './scopeApi';
@@ -22,7 +22,9 @@ export function ScopeGate({ className, children }) {
       actionLabel={t('noProperties.action')}
       onAction={() => navigation.navigate(ROUTES.propertyEditor)}
       className={className}
-    />
+    >
+      <TextLink label={t('noProperties.import')} onPress={() => navigation.navigate(ROUTES.import)} />
+    </EmptyState>
   ) : (
     <EmptyState
       icon="key-outline"

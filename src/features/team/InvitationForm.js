@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { displayToast, FormTextField } from '../../components';
+import { FormTextField } from '../../components';
 import { EditorScreen } from '../editor/EditorScreen';
 import { useEditor } from '../editor/useEditor';
 import { AccessFields } from './AccessFields';
@@ -13,7 +12,6 @@ function toFieldError(error) {
 
 export function InvitationForm({ properties }) {
   const { t } = useTranslation('team');
-  const navigation = useNavigation();
   const [inviteMember] = useInviteMemberMutation();
   const activePropertyIds = properties.filter(({ active }) => active).map(({ id }) => id);
   const editor = useEditor({
@@ -26,10 +24,7 @@ export function InvitationForm({ properties }) {
       inviteMember({ ...values, email: values.email.trim() })
         .unwrap()
         .catch((error) => Promise.reject(toFieldError(error))),
-    onSaved({ email }) {
-      navigation.goBack();
-      displayToast({ message: t('invitation.sent', { email }) });
-    },
+    getSavedMessage: ({ email }) => t('invitation.sent', { email }),
   });
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -70,30 +69,21 @@ function MemberActions({ member: { id, name, email, status }, onRevoked }) {
 
 export function MemberForm({ member, properties }) {
   const { t } = useTranslation('team');
-  const navigation = useNavigation();
   const isCurrentUser = member.id === useMembership().id;
   const [updateMember] = useUpdateMemberMutation();
   const editor = useEditor({
     values: { role: member.role, property_ids: member.property_ids },
     onSave: (_, changes) => updateMember({ id: member.id, ...changes }).unwrap(),
-    onSaved() {
-      navigation.goBack();
-      displayToast({ message: t('saved') });
-    },
+    getSavedMessage: () => t('saved'),
   });
   const role = useWatch({ control: editor.form.control, name: 'role' });
-
-  function closeEditor() {
-    editor.allowLeaving();
-    navigation.goBack();
-  }
 
   return (
     <EditorScreen editor={editor} title={t('memberTitle')}>
       <MemberHeader member={member} />
       <AccessFields form={editor.form} properties={properties} />
       {isCurrentUser && role === 'staff' ? <Notice tone="pending" message={t('selfDemotion')} /> : null}
-      {isCurrentUser ? null : <MemberActions member={member} onRevoked={closeEditor} />}
+      {isCurrentUser ? null : <MemberActions member={member} onRevoked={editor.closeEditor} />}
     </EditorScreen>
   );
 }

@@ -4,7 +4,7 @@ import { AppText, Card, ListRow } from '../../components';
 import { useScope } from '../scope/useScope';
 
 /** Shown to staff in "All properties", where only owners can read analytics. */
-export function PropertyPrompt() {
+export function PropertyChoiceCard() {
   const { t } = useTranslation('dashboard');
   const { properties, selectScope } = useScope();
 
