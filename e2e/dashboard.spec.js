@@ -11,10 +11,7 @@ const {
 } = require('./support/analytics');
 const { disconnectServer } = require('./support/app');
 const { expect, test } = require('./support/fixtures');
-
-// These zones are 25 hours apart, so their dates always differ.
-const EARLIEST_ZONE = 'Pacific/Kiritimati';
-const LATEST_ZONE = 'Pacific/Pago_Pago';
+const { getTimezoneOnOtherDate } = require('./support/timezones');
 
 test('the trend of a new organisation says that no nights are sold', async ({ openDevice, owner }) => {
   await owner.addProperty();
@@ -124,10 +121,9 @@ for (const { currency, total, expected } of [
   });
 }
 
-test("the date and tonight are the organisation's, not the device's", async ({ openDevice }) => {
-  const { owner, units } = await createOwnerWithUnits({ timezone: EARLIEST_ZONE });
-  await owner.addBooking(units[0]);
-  const page = await openDevice(owner, { timezoneId: LATEST_ZONE });
+test("the date and tonight are the organisation's, not the device's", async ({ openDevice, owner }) => {
+  await owner.addBooking((await owner.addProperty()).units[0]);
+  const page = await openDevice(owner, { timezoneId: getTimezoneOnOtherDate(owner.getDate()) });
   const today = new Date(owner.getDate());
   const weekday = today.toLocaleDateString('en', { weekday: 'long', timeZone: 'UTC' });
   await expect(page.getByRole('heading', { name: `${weekday} ${today.getUTCDate()} ` })).toBeVisible();

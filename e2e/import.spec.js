@@ -1,3 +1,5 @@
+const { readFile } = require('node:fs/promises');
+
 const { getButton, pressButton } = require('./support/app');
 const {
   AMELIA_ROW,
@@ -18,6 +20,14 @@ test('a clear file is imported without a question', async ({ uploadFile, importA
   const page = await uploadFile([HEADER, AMELIA_ROW]);
   expect(await importAndListBookings(page)).toMatchObject([
     { guest_name: 'Amelia Hart', unit_name: 'Garden', check_in: '2040-03-04', room_revenue: '900.00' },
+  ]);
+});
+
+test('a binary XLS workbook is uploaded unchanged', async ({ uploadFile, importAndListBookings }) => {
+  const workbook = await readFile(require.resolve('../server/tests/imports/reservations.xls'));
+  const page = await uploadFile(workbook, 'reservations.xls');
+  expect(await importAndListBookings(page)).toMatchObject([
+    { guest_name: 'Ruiz, Marta', room_revenue: '968.00' },
   ]);
 });
 

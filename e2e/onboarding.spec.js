@@ -14,10 +14,10 @@ test("the time zone defaults to the device's", async ({ openDevice }) => {
   await expect(getButton(page, 'Time zone, America/New York')).toBeVisible();
 });
 
-test('a time zone is found by its country', async ({ openDevice }) => {
+test('a time zone is found by its region', async ({ openDevice }) => {
   const page = await openDevice(await Account.signIn());
-  await selectOption(page, 'Time zone', 'Sri Lanka');
-  await expect(getButton(page, 'Time zone, Asia/Colombo')).toBeVisible();
+  await selectOption(page, 'Time zone', 'Bali');
+  await expect(getButton(page, 'Time zone, Asia/Makassar')).toBeVisible();
 });
 
 test('each empty field shows its error', async ({ openDevice }) => {

@@ -14,7 +14,7 @@ async function openReport(openDevice, account) {
   return page;
 }
 
-test('it opens on the period chosen on the Dashboard', async ({ openDevice, owner }) => {
+test('Performance opens on the period chosen on the Dashboard', async ({ openDevice, owner }) => {
   await owner.addProperty();
   const page = await openDevice(owner);
   await selectSegment(page, 'This year');

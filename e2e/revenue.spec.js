@@ -9,6 +9,7 @@ const {
   stallRequests,
 } = require('./support/analytics');
 const { expect, test } = require('./support/fixtures');
+const { getTimezoneOnOtherDate } = require('./support/timezones');
 
 test("a month's row sums its days and shows its rates", async ({ openDevice, owner }) => {
   await addNextMonthStay(owner, (await owner.addProperty()).units[0], { room_revenue: '100' });
@@ -96,9 +97,9 @@ test("a day's booking opens its detail", async ({ openDevice, owner }) => {
   await expect(page.getByRole('heading', { name: `Booking ${reference}` })).toBeVisible();
 });
 
-test("the selected day is the organisation's today, not the device's", async ({ openDevice }) => {
-  const { owner } = await createOwnerWithUnits({ timezone: 'Pacific/Kiritimati' });
-  const page = await openDevice(owner, { timezoneId: 'Pacific/Pago_Pago' });
+test("the selected day is the organisation's today, not the device's", async ({ openDevice, owner }) => {
+  await owner.addProperty();
+  const page = await openDevice(owner, { timezoneId: getTimezoneOnOtherDate(owner.getDate()) });
   await openRevenueHistory(page);
   await expect(getDayRows(page)).toHaveText([
     new RegExp(`^\\w{3} ${new Date(owner.getDate()).getUTCDate()} `),

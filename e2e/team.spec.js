@@ -79,7 +79,7 @@ test('a staff member can be made an owner', async ({ openDevice, owner }) => {
   await openMember(page, member.email);
   await page.getByRole('radio', { name: 'Owner' }).click();
   await getButton(page, 'Save').click();
-  await expect(getRow(page, member.email)).toContainText('Owner · All properties');
+  await expect(getRow(page, member.email)).toContainText('Owner');
 });
 
 test('an owner who becomes staff returns to Settings without Team', async ({ openDevice, owner }) => {

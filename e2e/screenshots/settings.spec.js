@@ -93,3 +93,18 @@ test('team that fails to load', async ({ openDevice, owner }) => {
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'team-error');
 });
+
+test('settings screens while loading', async ({ openDevice, owner }) => {
+  const page = await openDevice(owner, {
+    beforeLoad: (page) => page.route(/\/(members|properties|deletion-plan)(\?|$)/, () => {}),
+  });
+  for (const [title, name] of [
+    ['Team', 'team'],
+    ['Properties', 'properties'],
+    ['Delete account', 'delete-account'],
+  ]) {
+    await openSetting(page, title);
+    await captureScreen(page, `${name}-loading`);
+    await getButton(page, 'Back').click();
+  }
+});

@@ -13,4 +13,11 @@ function getDaytimeTimezone() {
   });
 }
 
-module.exports = { getDaytimeTimezone };
+/** A zone whose date differs from `date`. The two candidates are 25 hours apart, so one always does. */
+function getTimezoneOnOtherDate(date) {
+  return ['Pacific/Kiritimati', 'Pacific/Pago_Pago'].find(
+    (timezone) => moment.tz(timezone).format('YYYY-MM-DD') !== date,
+  );
+}
+
+module.exports = { getDaytimeTimezone, getTimezoneOnOtherDate };

@@ -32,7 +32,7 @@ export function PropertiesScreen({ navigation }) {
       ]}
       renderRecord={renderProperty}
       addLabel={t('scope:noProperties.action')}
-      onAdd={openNewProperty}
+      onAdd={query.currentData?.length > 0 ? openNewProperty : undefined}
       ListEmptyComponent={
         <EmptyState
           icon="business-outline"

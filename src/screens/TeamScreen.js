@@ -24,10 +24,16 @@ export function TeamScreen({ navigation }) {
       }))}
       renderRecord={(member) => <MemberRow member={member} onPress={() => openEditor(member.id)} />}
       addLabel={t('invitation.title')}
-      onAdd={() => openEditor()}
+      onAdd={isOnlyMember ? undefined : () => openEditor()}
       ListFooterComponent={
         isOnlyMember ? (
-          <EmptyState icon="people-outline" title={t('empty.title')} message={t('empty.message')} />
+          <EmptyState
+            icon="people-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            actionLabel={t('invitation.title')}
+            onAction={() => openEditor()}
+          />
         ) : null
       }
     />

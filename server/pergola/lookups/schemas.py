@@ -13,4 +13,5 @@ class Currency(ResponseModel):
 class Timezone(ResponseModel):
     name: str = Field(examples=["Europe/Lisbon"])
     country_name: str = Field(description="Empty for UTC.")
+    region: str = Field(description="Empty in a country with one zone.", examples=["Azores"])
     utc_offset: str = Field(description="The current offset.", examples=["+05:30"])

@@ -28,12 +28,15 @@ def list_currencies() -> list[Currency]:
 
 
 @cache
-def load_zone_countries() -> dict[ZoneInfo, str]:
-    """Map each current zone, without legacy aliases, to its country's name."""
+def load_zone_locations() -> dict[ZoneInfo, tuple[str, str]]:
+    """Map each current zone, without legacy aliases, to its country's name and its region."""
     lines = files("tzdata.zoneinfo").joinpath("zone.tab").read_text("utf-8").splitlines()
     rows = (line.split("\t") for line in lines if not line.startswith("#"))
-    zone_countries = {ZoneInfo(name): ENGLISH.territories[code] for code, _, name, *_ in rows}
-    return {ZoneInfo("UTC"): "", **zone_countries}
+    zone_locations = {
+        ZoneInfo(name): (ENGLISH.territories[code], "".join(comments))
+        for code, _, name, *comments in rows
+    }
+    return {ZoneInfo("UTC"): ("", ""), **zone_locations}
 
 
 def list_timezones() -> list[Timezone]:
@@ -42,8 +45,9 @@ def list_timezones() -> list[Timezone]:
         Timezone(
             name=zone.key,
             country_name=country_name,
+            region=region,
             utc_offset=now.astimezone(zone).isoformat()[-len("+00:00") :],
         )
-        for zone, country_name in load_zone_countries().items()
+        for zone, (country_name, region) in load_zone_locations().items()
     )
     return sorted(timezones, key=lambda timezone: timezone.name)

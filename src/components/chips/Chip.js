@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 
 const APPEARANCES = {
   solid: { classes: 'border-action bg-action', tone: 'surface' },
@@ -34,9 +35,10 @@ export function Chip({
       {...stateProps}
     >
       <View
-        className={`min-h-9 items-center justify-center rounded-full border ${compact ? 'px-1' : 'px-3.5'} ${classes}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border ${compact ? 'px-1' : 'px-3.5'} ${classes}`}
       >
-        <AppText variant="label" tone={tone} numberOfLines={1}>
+        {role === 'checkbox' ? <Icon name={selected ? 'checkmark' : 'add'} size={16} tone={tone} /> : null}
+        <AppText variant="label" tone={tone} numberOfLines={1} className="shrink">
           {label}
         </AppText>
       </View>

@@ -13,7 +13,7 @@ import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { QueryView } from '../connectivity/QueryView';
 
 /**
- * Lists the records of `query`, with a button that adds one.
+ * Lists the records of `query`, with a floating button for `onAdd`.
  * `sections` is `[{title, includesRecord(record)}]`; a section without records is left out.
  */
 export function RecordListScreen({ title, query, sections, renderRecord, addLabel, onAdd, ...listProps }) {
@@ -42,7 +42,7 @@ export function RecordListScreen({ title, query, sections, renderRecord, addLabe
               {...refreshProps}
               {...listProps}
             />
-            {records.length > 0 ? <FloatingButton label={addLabel} onPress={onAdd} /> : null}
+            {onAdd ? <FloatingButton label={addLabel} onPress={onAdd} /> : null}
           </>
         )}
       </QueryView>

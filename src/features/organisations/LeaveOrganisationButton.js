@@ -4,7 +4,7 @@ import { WriteButton } from '../editor/WriteButton';
 import { useOrganisation } from '../session/sessionHooks';
 import { useLeaveOrganisationMutation } from './organisationsApi';
 
-export function LeaveOrganisationButton() {
+export function LeaveOrganisationButton({ disabledReason }) {
   const { t } = useTranslation('settings');
   const { id, name } = useOrganisation();
   const [leaveOrganisation] = useLeaveOrganisationMutation();
@@ -13,6 +13,7 @@ export function LeaveOrganisationButton() {
       label={t('leave.action')}
       icon="exit-outline"
       variant="dangerOutline"
+      disabledReason={disabledReason}
       confirmation={{
         title: t('leave.title', { name }),
         message: t('leave.message'),

@@ -5,6 +5,7 @@ import { EditorSection } from '../editor/EditorSection';
 import { useEditor } from '../editor/useEditor';
 import { useRefreshedPropertiesQuery } from '../properties/propertyHooks';
 import { useOrganisation } from '../session/sessionHooks';
+import { useMembersQuery } from '../team/teamApi';
 import { LeaveOrganisationButton } from './LeaveOrganisationButton';
 import { OrganisationFields } from './OrganisationFields';
 import { useUpdateOrganisationMutation } from './organisationsApi';
@@ -14,6 +15,9 @@ export function OrganisationForm() {
   const { id, name, currency, timezone } = useOrganisation();
   const { currentData: properties = [] } = useRefreshedPropertiesQuery();
   const hasBookings = properties.some((property) => property.has_bookings);
+  const { currentData: members = [] } = useMembersQuery();
+  const isOnlyOwner =
+    members.filter(({ role, status }) => role === 'owner' && status === 'active').length === 1;
   const [updateOrganisation] = useUpdateOrganisationMutation();
   const editor = useEditor({
     values: { name, currency, timezone },
@@ -28,7 +32,7 @@ export function OrganisationForm() {
     <EditorScreen editor={editor} title={t('organisation.title')}>
       <OrganisationFields form={editor.form} isCurrencyLocked={isCurrencyLocked} />
       <EditorSection>
-        <LeaveOrganisationButton />
+        <LeaveOrganisationButton disabledReason={isOnlyOwner ? t('leave.onlyOwner') : undefined} />
       </EditorSection>
     </EditorScreen>
   );

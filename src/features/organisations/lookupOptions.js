@@ -10,13 +10,15 @@ export function toCurrencyOption({ code, name }) {
   return { value: code, label: joinDetails([code, name]) };
 }
 
-export function toTimezoneOption({ name, country_name, utc_offset }) {
+/** @param {Partial<import('../../api/baseApi').Schemas['Timezone']>} timezone */
+export function toTimezoneOption({ name, country_name, region, utc_offset }) {
   return {
     value: name,
     label: formatTimezone(name),
     description: joinDetails([
       country_name,
       utc_offset && i18n.t('settings:organisation.utcOffset', { offset: utc_offset }),
+      region,
     ]),
   };
 }

@@ -11,8 +11,7 @@ export function MemberRow({ member, onPress }) {
   const isCurrentUser = member.id === useMembership().id;
   const displayName = member.name || member.email;
 
-  function describeAccess() {
-    if (member.role === 'owner') return t('scope:allProperties');
+  function describeAssignments() {
     const assignedProperties = properties.filter(({ id }) => member.property_ids.includes(id));
     if (assignedProperties.length === 0) return t('noAssignments');
     if (assignedProperties.length === 1) return assignedProperties[0].name;
@@ -23,7 +22,10 @@ export function MemberRow({ member, onPress }) {
     <ListRow
       leading={<Avatar name={displayName} />}
       title={displayName}
-      subtitle={joinDetails([t(`common:role.${member.role}`), describeAccess()])}
+      subtitle={joinDetails([
+        t(`common:role.${member.role}`),
+        member.role === 'staff' && describeAssignments(),
+      ])}
       trailing={isCurrentUser ? <StatusPill label={t('you')} /> : null}
       onPress={onPress}
     />
