@@ -17,11 +17,11 @@ from pergola.bookings.reads.queries import (
     match_scope,
     select_name,
 )
-from pergola.bookings.reads.search import force_custom_plans, match_search_query
+from pergola.bookings.reads.search import match_search_query
 from pergola.bookings.reads.summaries import summarize_booking
 from pergola.bookings.responses import FeedPage, StayNight
 from pergola.bookings.schemas import FeedQuery
-from pergola.database import fetch_rows, match_any
+from pergola.database import fetch_rows, force_custom_plans, match_any
 from pergola.dates import get_now
 from pergola.errors import FieldError
 from pergola.inventory.models import UnitNight

@@ -19,7 +19,7 @@ from pergola.bookings.reads.queries import (
 )
 from pergola.bookings.reads.summaries import summarize_booking
 from pergola.bookings.responses import BookingSummary, FrontDesk, OwnerStay
-from pergola.database import fetch_rows
+from pergola.database import fetch_rows, force_custom_plans
 from pergola.dates import ONE_DAY, get_now
 from pergola.properties.models import Property, Unit
 
@@ -66,6 +66,7 @@ OWNER_STAYS_QUERY = (
 async def load_front_desk(session: AsyncSession, *, caller: Caller, scope: Scope) -> FrontDesk:
     today, now = caller.today, get_now()
     property_ids = caller.resolve_scope(scope)
+    await force_custom_plans(session)
     booking_rows = await fetch_rows(
         session,
         BOOKINGS_QUERY,
