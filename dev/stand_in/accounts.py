@@ -1,6 +1,6 @@
 """The profile, organisations and members."""
 
-from uuid import UUID, uuid4
+from uuid import UUID, uuid4, uuid5
 
 from fastapi import APIRouter
 
@@ -24,7 +24,8 @@ router = APIRouter()
 
 def add_org(store: Store, body: OrgCreate) -> Org:
     details = OrgResponse(id=body.id or uuid4(), **body.model_dump(exclude={"id"}))
-    org = Org(details, owner=store.user, members=[store.user])
+    owner = store.user.model_copy(update={"id": uuid5(details.id, store.user.email)})
+    org = Org(details, owner=owner, members=[owner])
     store.orgs.append(org)
     return org
 
@@ -34,7 +35,11 @@ async def get_profile(store: StoreDependency) -> Profile:
     user = store.user
     memberships = [
         Membership(
-            id=user.id, org=org.details, role=user.role, property_ids=[], monthly_statement=False
+            id=org.owner.id,
+            org=org.details,
+            role=user.role,
+            property_ids=[],
+            monthly_statement=False,
         )
         for org in store.orgs
     ]
@@ -43,7 +48,8 @@ async def get_profile(store: StoreDependency) -> Profile:
 
 @router.patch("/me")
 async def update_profile(store: StoreDependency, body: ProfileUpdate) -> Profile:
-    update_record(store.user, body.model_dump(exclude_unset=True))
+    for record in (store.user, *(org.owner for org in store.orgs)):
+        update_record(record, body.model_dump(exclude_unset=True))
     return await get_profile(store)
 
 

@@ -11,7 +11,14 @@ from pergola.dates import DateRange
 from pergola.stats.dashboard import build_stats
 from pergola.stats.dependencies import YearParameter
 from pergola.stats.metrics import DailyTotals, Totals, sum_range, sum_totals
-from pergola.stats.periods import Period, get_elapsed_range, get_month_range, get_period_range, get_previous_year_range, get_year_range
+from pergola.stats.periods import (
+    Period,
+    get_elapsed_range,
+    get_month_range,
+    get_period_range,
+    get_previous_year_range,
+    get_year_range,
+)
 from pergola.stats.revenue import build_daily_revenue, build_monthly_revenue
 from pergola.stats.router import MonthParameter
 from pergola.stats.schemas import DailyRevenue, MonthlyRevenue, Stats
@@ -44,7 +51,9 @@ async def get_stats(
     org: OrgDependency, scope: ScopeParameter = "all", period: Period = Period.THIS_MONTH
 ) -> Stats:
     today = org.details.today
-    previous_dates = get_previous_year_range(get_elapsed_range(get_period_range(period, today), today))
+    previous_dates = get_previous_year_range(
+        get_elapsed_range(get_period_range(period, today), today)
+    )
     # Last 30 days can begin last year.
     dates = DateRange(get_year_range(today.year - 1).start, get_year_range(today.year).end)
     return build_stats(

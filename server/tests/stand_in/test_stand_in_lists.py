@@ -63,3 +63,11 @@ async def test_an_edit_enters_the_history(client, arrival):
     response = await client.patch(f"/bookings/{arrival['id']}", json=body)
 
     assert response.json()["events"][-1]["changes"] == {"notes": {"old": "", "new": "Late flight"}}
+
+
+async def test_each_organisation_has_its_own_membership_id(client):
+    await client.post("/orgs", json={"name": "Ubud", "currency": "IDR", "timezone": "UTC"})
+
+    first, second = (await client.get("/me")).json()["memberships"]
+
+    assert first["id"] != second["id"]
