@@ -113,6 +113,17 @@ async def other_unit(owner, hotel):
 
 
 @pytest.fixture
+async def villa(owner):
+    return await create_property(owner, name="Villa Azul")
+
+
+@pytest.fixture
+async def staff(accounts, owner, hotel):
+    """An API client for a staff member who is assigned to `hotel` only."""
+    return await accounts.create_staff(owner, [hotel])
+
+
+@pytest.fixture
 def sign_in(app, mailer, clock):
     """The sign-in flow for a new email address, from a client address of its own."""
     transport = httpx2.ASGITransport(app, client=(uuid4().hex, 0))

@@ -1,4 +1,4 @@
-"""Creates records through the API, with valid defaults for the fields that a test omits."""
+"""Creates and lists records through the API, with valid defaults for omitted fields."""
 
 from uuid import uuid4
 
@@ -6,6 +6,14 @@ from uuid import uuid4
 def read_json(response, expected_status=200):
     assert response.status_code == expected_status, response.text
     return response.json()
+
+
+async def list_items(client, path, **parameters):
+    return read_json(await client.get(path, params=parameters))["items"]
+
+
+async def list_bookings(client, **parameters):
+    return await list_items(client, "/bookings", **parameters)
 
 
 async def create_property(client, **fields):

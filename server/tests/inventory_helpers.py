@@ -55,9 +55,5 @@ async def move_booking(client, booking, unit, from_date):
     return read_json(await client.post(f"/bookings/{booking['id']}/move", json=body))
 
 
-async def list_items(client, path, **parameters):
-    return read_json(await client.get(path, params=parameters))["items"]
-
-
 def list_names(items):
     return [item["name"] for item in items]

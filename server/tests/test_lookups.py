@@ -1,9 +1,5 @@
 from pergola.orgs.schemas import TIMEZONE_NAMES
-from tests.factories import read_json
-
-
-async def list_items(client, path):
-    return read_json(await client.get(path))["items"]
+from tests.factories import list_items
 
 
 async def test_currencies_have_a_name_symbol_and_precision(owner):

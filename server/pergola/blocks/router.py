@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -29,7 +30,7 @@ async def list_blocks(
     return ItemList(items=blocks)
 
 
-@router.post("/blocks", status_code=201)
+@router.post("/blocks", status_code=HTTPStatus.CREATED)
 async def create_blocks(
     session: SessionDependency, caller: CallerDependency, body: BlockCreate
 ) -> ItemList[BlockResponse]:
@@ -54,7 +55,7 @@ async def update_block(
     return await load_block(session, caller, block_id=block_id)
 
 
-@router.delete("/blocks/{block_id}", status_code=204)
+@router.delete("/blocks/{block_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_block(
     session: SessionDependency, caller: CallerDependency, block_id: UUID
 ) -> None:

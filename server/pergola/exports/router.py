@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator
 from functools import partial
+from http import HTTPStatus
 from tempfile import TemporaryFile
 from typing import IO, Annotated
 from uuid import UUID
@@ -95,7 +96,7 @@ async def export_revenue(
     )
 
 
-@router.post("/units/{unit_id}/calendar-feed", status_code=201)
+@router.post("/units/{unit_id}/calendar-feed", status_code=HTTPStatus.CREATED)
 async def create_calendar_feed(
     request: Request, session: SessionDependency, owner: OwnerDependency, unit_id: UUID
 ) -> CalendarFeed:
@@ -105,7 +106,7 @@ async def create_calendar_feed(
     return CalendarFeed(url=request.app.state.settings.public_url.rstrip("/") + path)
 
 
-@router.delete("/units/{unit_id}/calendar-feed", status_code=204)
+@router.delete("/units/{unit_id}/calendar-feed", status_code=HTTPStatus.NO_CONTENT)
 async def delete_calendar_feed(
     session: SessionDependency, owner: OwnerDependency, unit_id: UUID
 ) -> None:

@@ -16,7 +16,7 @@ router = APIRouter(prefix="/me", tags=["me"])
 async def get_profile(session: SessionDependency, user: UserDependency) -> Profile:
     """Also accepts the invitations to the user's address."""
     await accept_invitations(session, user=user)
-    return await service.read_profile(session, user=user)
+    return await service.load_profile(session, user=user)
 
 
 @router.patch("")

@@ -7,7 +7,7 @@ from pergola.orgs.schemas import OrgResponse
 from pergola.orgs.service import list_memberships
 
 
-async def read_profile(session: AsyncSession, *, user: User) -> Profile:
+async def load_profile(session: AsyncSession, *, user: User) -> Profile:
     memberships = [
         Membership(
             id=member.id,
@@ -25,4 +25,4 @@ async def update_profile(session: AsyncSession, *, user: User, body: ProfileUpda
     user.name = body.model_dump(exclude_unset=True).get("name", user.name)
     for member, _ in await list_memberships(session, user_subject=user.subject):
         await publish_member_change(session, member)
-    return await read_profile(session, user=user)
+    return await load_profile(session, user=user)

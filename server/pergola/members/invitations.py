@@ -96,7 +96,7 @@ async def invite_member(
         save_session.add(member)
         await save_session.flush()
         await service.publish_member_change(save_session, member)
-        return await service.read_member(save_session, caller=caller, member_id=member.id)
+        return await service.load_member_response(save_session, caller=caller, member_id=member.id)
 
 
 async def resend_invitation(

@@ -45,7 +45,9 @@ async def list_members(
     ]
 
 
-async def read_member(session: AsyncSession, *, caller: Caller, member_id: UUID) -> MemberResponse:
+async def load_member_response(
+    session: AsyncSession, *, caller: Caller, member_id: UUID
+) -> MemberResponse:
     [member] = await list_members(session, caller=caller, member_id=member_id)
     return member
 
@@ -90,7 +92,7 @@ async def update_member(
         member.next_statement_month = None
     await require_active_owner(session, caller.org_id)
     await publish_member_change(session, member)
-    return await read_member(session, caller=caller, member_id=member_id)
+    return await load_member_response(session, caller=caller, member_id=member_id)
 
 
 def mark_revoked(member: Member) -> None:

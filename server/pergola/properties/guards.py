@@ -42,7 +42,7 @@ async def require_no_upcoming_stay(
         )
 
 
-async def require_upcoming_stays_fit(
+async def require_capacity_for_upcoming_stays(
     session: AsyncSession, unit: Unit, *, max_guests: int, today: date
 ) -> None:
     has_more_guests = Booking.adults + Booking.children > max_guests

@@ -37,7 +37,9 @@ PROPERTIES_QUERY = select(
 )
 
 
-async def load_units(session: AsyncSession, condition: ColumnElement[bool]) -> list[UnitResponse]:
+async def load_unit_responses(
+    session: AsyncSession, condition: ColumnElement[bool]
+) -> list[UnitResponse]:
     rows = await fetch_rows(session, UNITS_QUERY.where(condition))
     units = [UnitResponse.model_validate(row) for row in rows]
     return sorted(units, key=lambda unit: get_natural_sort_key(unit.name))
@@ -47,7 +49,7 @@ async def load_properties(
     session: AsyncSession, property_ids: Collection[UUID]
 ) -> list[PropertyResponse]:
     units_by_property_id = defaultdict(list)
-    for unit in await load_units(session, match_any(Unit.property_id, property_ids)):
+    for unit in await load_unit_responses(session, match_any(Unit.property_id, property_ids)):
         units_by_property_id[unit.property_id].append(unit)
 
     rows = await session.execute(

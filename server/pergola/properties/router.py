@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -11,7 +12,7 @@ from pergola.access import (
 from pergola.database import SessionDependency, match_any
 from pergola.properties import service, unit_changes
 from pergola.properties.models import Unit
-from pergola.properties.queries import load_properties, load_units
+from pergola.properties.queries import load_properties, load_unit_responses
 from pergola.properties.schemas import (
     PropertyCreate,
     PropertyResponse,
@@ -35,7 +36,7 @@ async def list_properties(
     return ItemList(items=await load_properties(session, caller.accessible_property_ids))
 
 
-@router.post("/properties", status_code=201)
+@router.post("/properties", status_code=HTTPStatus.CREATED)
 async def create_property(
     session: SessionDependency, owner: OwnerDependency, body: PropertyCreate
 ) -> PropertyResponse:
@@ -51,7 +52,7 @@ async def update_property(
     return (await load_properties(session, [property_id]))[0]
 
 
-@router.delete("/properties/{property_id}", status_code=204)
+@router.delete("/properties/{property_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_property(
     session: SessionDependency, owner: ExclusiveOwnerDependency, property_id: UUID
 ) -> None:
@@ -67,17 +68,17 @@ async def list_units(
     return ItemList(items=[unit for item in properties for unit in item.units])
 
 
-@router.post("/units", status_code=201)
+@router.post("/units", status_code=HTTPStatus.CREATED)
 async def create_unit(
     session: SessionDependency, owner: OwnerDependency, body: UnitCreate
 ) -> UnitResponse:
     [unit_id] = await create_units(
         session, owner, property_id=body.property_id, units_by_name_field={"name": body}
     )
-    return (await load_units(session, Unit.id == unit_id))[0]
+    return (await load_unit_responses(session, Unit.id == unit_id))[0]
 
 
-@router.post("/units/batch", status_code=201)
+@router.post("/units/batch", status_code=HTTPStatus.CREATED)
 async def create_unit_batch(
     session: SessionDependency, owner: OwnerDependency, body: UnitBatchCreate
 ) -> ItemList[UnitResponse]:
@@ -88,7 +89,7 @@ async def create_unit_batch(
         property_id=body.property_id,
         units_by_name_field=index_by_name_field(body.units),
     )
-    return ItemList(items=await load_units(session, match_any(Unit.id, unit_ids)))
+    return ItemList(items=await load_unit_responses(session, match_any(Unit.id, unit_ids)))
 
 
 @router.patch("/units/{unit_id}")
@@ -96,10 +97,10 @@ async def update_unit(
     session: SessionDependency, owner: OwnerDependency, unit_id: UUID, body: UnitUpdate
 ) -> UnitResponse:
     await unit_changes.update_unit(session, owner, unit_id=unit_id, body=body)
-    return (await load_units(session, Unit.id == unit_id))[0]
+    return (await load_unit_responses(session, Unit.id == unit_id))[0]
 
 
-@router.delete("/units/{unit_id}", status_code=204)
+@router.delete("/units/{unit_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_unit(session: SessionDependency, owner: OwnerDependency, unit_id: UUID) -> None:
     """Delete a unit that has no bookings. It no longer counts as available on any date."""
     await unit_changes.delete_unit(session, owner, unit_id=unit_id)

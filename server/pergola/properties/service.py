@@ -59,11 +59,11 @@ async def update_property(
             session, UnitNight.property_id == property_id, today=caller.today
         )
     if was_active != record.active:
-        await update_unit_service(session, record, today=caller.today)
+        await update_service_periods(session, record, today=caller.today)
     await publish_property_change(session, caller, property_id)
 
 
-async def update_unit_service(session: AsyncSession, record: Property, *, today: date) -> None:
+async def update_service_periods(session: AsyncSession, record: Property, *, today: date) -> None:
     """Archiving leaves each unit's own `active`, so restoring brings back the same units."""
     units = (await session.scalars(select(Unit).where(Unit.property_id == record.id))).all()
     periods_by_unit_id = await load_service_periods(session, [unit.id for unit in units])

@@ -31,7 +31,7 @@ async def update_unit(
         other_names = await load_folded_names(session, unit.property_id) - {unit.name.casefold()}
         require_unused_name(body.name, other_names, field="name")
     if "max_guests" in changes:
-        await guards.require_upcoming_stays_fit(
+        await guards.require_capacity_for_upcoming_stays(
             session, unit, max_guests=body.max_guests, today=caller.today
         )
     if changes.get("active") is False:
@@ -45,11 +45,11 @@ async def update_unit(
     for name, value in changes.items():
         setattr(unit, name, value)
     if changes.keys() & {"active", "in_service_from"}:
-        await update_service(session, unit, old_start=old_start, today=caller.today)
+        await update_service_periods(session, unit, old_start=old_start, today=caller.today)
     await publish_unit_change(session, caller, unit)
 
 
-async def update_service(
+async def update_service_periods(
     session: AsyncSession, unit: Unit, *, old_start: date, today: date
 ) -> None:
     parent = await session.get_one(Property, unit.property_id)

@@ -9,13 +9,10 @@ from tests.factories import (
     create_booking,
     create_property,
     create_unit,
+    list_items,
     read_json,
 )
-from tests.inventory_helpers import (
-    count_available,
-    create_rooms,
-    list_items,
-)
+from tests.inventory_helpers import count_available, create_rooms
 
 
 async def test_whole_property_block_covers_every_unit(session, owner, hotel, unit, other_unit):

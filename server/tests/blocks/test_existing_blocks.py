@@ -1,7 +1,7 @@
 import pytest
 
-from tests.factories import create_blocks, create_booking, create_property, read_json
-from tests.inventory_helpers import count_available, list_items, list_names, patch_block
+from tests.factories import create_blocks, create_booking, create_property, list_items, read_json
+from tests.inventory_helpers import count_available, list_names, patch_block
 
 
 @pytest.fixture

@@ -1,6 +1,12 @@
 """Requests that the booking tests share. The `send_` functions return the raw response."""
 
-from tests.factories import build_booking, create_booking, read_json, transition_booking
+from tests.factories import (
+    build_booking,
+    create_booking,
+    list_bookings,
+    read_json,
+    transition_booking,
+)
 
 
 def format_march_date(day):
@@ -57,10 +63,6 @@ async def send_move(client, booking, unit, **fields):
 
 async def get_booking(client, booking):
     return read_json(await client.get(f"/bookings/{booking['id']}"))
-
-
-async def list_bookings(client, **parameters):
-    return read_json(await client.get("/bookings", params=parameters))["items"]
 
 
 async def get_front_desk(client, **parameters):

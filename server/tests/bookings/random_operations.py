@@ -6,14 +6,14 @@ from hypothesis import strategies
 
 from tests.bookings.api_calls import (
     format_march_date,
-    list_bookings,
     send_create,
     send_edit,
     send_move,
     send_transition,
     send_undo,
 )
-from tests.factories import build_block
+from tests.factories import build_block, list_bookings
+from tests.inventory_helpers import patch_property, patch_unit
 
 NEXT_STATUSES = {"pending": "confirmed", "confirmed": "in_house", "in_house": "completed"}
 
@@ -101,8 +101,14 @@ class HotelDriver:
         return response
 
     async def set_unit_active(self, unit_index, active):
+        return await patch_unit(self.owner, self.select_unit(unit_index), active=active)
+
+    async def set_property_active(self, active):
+        return await patch_property(self.owner, self.hotel, active=active)
+
+    async def correct_service_start(self, unit_index, day):
         unit = self.select_unit(unit_index)
-        return await self.owner.patch(f"/units/{unit['id']}", json={"active": active})
+        return await patch_unit(self.owner, unit, in_service_from=format_march_date(day))
 
     async def advance_day(self):
         self.clock.shift(timedelta(days=1))
@@ -146,5 +152,7 @@ OPERATION = strategies.one_of(
     build_operation(HotelDriver.block_dates, strategies.none() | INDEX, DAY, NIGHT_COUNT),
     build_operation(HotelDriver.add_unit),
     build_operation(HotelDriver.set_unit_active, INDEX, strategies.booleans()),
+    build_operation(HotelDriver.set_property_active, strategies.booleans()),
+    build_operation(HotelDriver.correct_service_start, INDEX, DAY),
     build_operation(HotelDriver.advance_day),
 )

@@ -4,7 +4,6 @@ import pytest
 
 from tests.bookings.api_calls import (
     get_front_desk,
-    list_bookings,
     list_ids,
     read_error_code,
     send_create,
@@ -13,7 +12,7 @@ from tests.bookings.api_calls import (
     send_transition,
     send_undo,
 )
-from tests.factories import create_booking, create_property, create_unit, read_json
+from tests.factories import create_booking, create_property, create_unit, list_bookings, read_json
 
 REQUESTS_BY_NAME = {
     "read": lambda client, booking: client.get(f"/bookings/{booking['id']}"),

@@ -9,13 +9,12 @@ from pergola.bookings.writes import references
 from tests.bookings.api_calls import (
     build_dates,
     get_revenue_by_day,
-    list_bookings,
     read_conflict_id,
     read_error_code,
     read_field_errors,
     send_create,
 )
-from tests.factories import build_booking, create_blocks, create_booking, read_json
+from tests.factories import build_booking, create_blocks, create_booking, list_bookings, read_json
 
 
 async def test_booking_has_what_a_list_row_shows(owner, unit):
@@ -106,7 +105,9 @@ async def test_overlap_names_the_existing_booking(owner, unit, status):
 async def test_overlap_names_the_existing_block(owner, hotel, unit):
     [block] = await create_blocks(owner, hotel)
 
-    assert read_conflict_id(await send_create(owner, unit)) == block["id"]
+    conflict = read_json(await send_create(owner, unit), 409)["conflict"]
+
+    assert (conflict["id"], conflict["reason"]) == (block["id"], "maintenance")
 
 
 async def test_inactive_unit_takes_no_booking_for_tonight(owner, unit):

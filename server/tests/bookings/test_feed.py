@@ -6,11 +6,10 @@ from tests.bookings.api_calls import (
     build_dates,
     create_cancelled,
     create_completed,
-    list_bookings,
     list_ids,
     read_field_errors,
 )
-from tests.factories import create_booking, read_json
+from tests.factories import create_booking, list_bookings, read_json
 
 NOT_CANCELLED = ["pending", "confirmed", "in_house", "completed"]
 

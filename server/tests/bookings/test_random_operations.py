@@ -8,10 +8,10 @@ from sqlalchemy import select
 from pergola.bookings.models import COUNTED_STATUSES, Channel
 from pergola.dates import DateRange
 from pergola.inventory.models import PropertyDailyTotal, UnitNight, UnitServicePeriod
-from tests.bookings.api_calls import build_dates, get_booking, get_march_revenue, list_bookings
+from tests.bookings.api_calls import build_dates, get_booking, get_march_revenue
 from tests.bookings.random_operations import CREATE_OPERATION, OPERATION, HotelDriver
 from tests.conftest import NOW
-from tests.factories import create_booking, create_property, create_unit, read_json
+from tests.factories import create_booking, create_property, create_unit, list_bookings, read_json
 
 
 @settings(
@@ -55,11 +55,12 @@ async def load_rows(session, model, hotel):
 
 
 async def assert_revenue_invariants(owner):
-    days = (await get_march_revenue(owner))["days"]
+    revenue = await get_march_revenue(owner)
     bookings = await list_bookings(owner, status=list(COUNTED_STATUSES))
 
-    assert all(day["nights_sold"] <= day["units_available"] for day in days)
-    assert sum_revenue(days) == sum_revenue(bookings)
+    assert all(day["nights_sold"] <= day["units_available"] for day in revenue["days"])
+    assert sum_revenue(revenue["days"]) == sum_revenue(bookings)
+    assert Decimal(revenue["total"]["gbv"]) == sum_revenue(bookings)
 
 
 def sum_revenue(records):

@@ -2,14 +2,8 @@ import pytest
 from sqlalchemy import update
 
 from pergola.bookings.models import Booking
-from tests.bookings.api_calls import (
-    build_dates,
-    create_cancelled,
-    list_bookings,
-    list_ids,
-    send_edit,
-)
-from tests.factories import create_booking, read_json
+from tests.bookings.api_calls import build_dates, create_cancelled, list_ids, send_edit
+from tests.factories import create_booking, list_bookings, read_json
 
 
 @pytest.fixture

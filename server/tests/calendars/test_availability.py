@@ -1,7 +1,7 @@
 import pytest
 
-from tests.factories import create_blocks, create_booking, create_property, create_unit
-from tests.inventory_helpers import list_items, list_names, patch_property, patch_unit
+from tests.factories import create_blocks, create_booking, create_property, create_unit, list_items
+from tests.inventory_helpers import list_names, patch_property, patch_unit
 
 
 async def list_free_names(client, start="2027-03-10", end="2027-03-13", **parameters):

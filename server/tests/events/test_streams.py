@@ -11,16 +11,6 @@ from tests.factories import create_booking, create_property, create_unit, invite
 
 
 @pytest.fixture
-async def staff(accounts, owner, hotel):
-    return await accounts.create_staff(owner, [hotel])
-
-
-@pytest.fixture
-async def villa(owner):
-    return await create_property(owner)
-
-
-@pytest.fixture
 def open_stream(accounts):
     """Open a stream, and skip the fixtures' changes, which may reach the worker after it opens."""
 

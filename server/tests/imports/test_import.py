@@ -2,13 +2,12 @@ import asyncio
 
 import pytest
 
-from tests.factories import read_json
+from tests.factories import list_bookings, read_json
 from tests.imports.uploads import (
     build_csv,
     build_row,
     get_only_booking,
     import_rows,
-    list_bookings,
     list_errors,
     post_file,
 )

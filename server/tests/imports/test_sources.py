@@ -2,8 +2,8 @@ from pathlib import Path
 
 import pytest
 
-from tests.factories import create_booking, create_property, create_unit, read_json
-from tests.imports.uploads import get_only_booking, import_file, list_bookings, list_notices
+from tests.factories import create_booking, create_property, create_unit, list_bookings, read_json
+from tests.imports.uploads import get_only_booking, import_file, list_notices
 
 AIRBNB_FILE = (
     "Confirmation code,Status,Guest name,Contact,# of adults,# of children,# of infants,"

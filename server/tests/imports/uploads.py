@@ -6,7 +6,7 @@ import json
 
 import openpyxl
 
-from tests.factories import read_json
+from tests.factories import list_bookings, read_json
 
 
 def build_row(**cells):
@@ -58,10 +58,6 @@ async def import_file(client, content, **options):
 
 async def import_rows(client, *rows, **options):
     return await import_file(client, build_csv(*rows), **options)
-
-
-async def list_bookings(client):
-    return read_json(await client.get("/bookings"))["items"]
 
 
 async def get_only_booking(client):

@@ -9,11 +9,6 @@ from tests.polling import wait_until_blocked
 
 
 @pytest.fixture
-async def staff(accounts, owner, hotel):
-    return await accounts.create_staff(owner, [hotel])
-
-
-@pytest.fixture
 async def second_owner(accounts, owner):
     return await accounts.create_member(owner.member.org_id, MemberRole.OWNER)
 

@@ -8,14 +8,11 @@ from tests.factories import (
     create_blocks,
     create_booking,
     create_property,
+    list_items,
     read_json,
     transition_booking,
 )
-from tests.inventory_helpers import (
-    list_items,
-    list_names,
-    patch_property,
-)
+from tests.inventory_helpers import list_names, patch_property
 
 ROOMS = [{"name": f"Room {number}", "max_guests": 2} for number in (10, 2, 1)]
 

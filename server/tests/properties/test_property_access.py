@@ -1,7 +1,7 @@
 import pytest
 
-from tests.factories import create_property, create_unit, read_json
-from tests.inventory_helpers import list_items, list_names
+from tests.factories import create_property, create_unit, list_items, read_json
+from tests.inventory_helpers import list_names
 
 
 @pytest.fixture(

@@ -7,12 +7,12 @@ from tests.factories import (
     create_booking,
     create_property,
     create_unit,
+    list_items,
     read_json,
 )
 from tests.inventory_helpers import (
     count_available,
     create_rooms,
-    list_items,
     list_names,
     move_booking,
     patch_unit,

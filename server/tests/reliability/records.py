@@ -12,7 +12,6 @@ from tests.factories import (
     create_property,
     create_unit,
     invite_member,
-    read_json,
     transition_booking,
 )
 
@@ -67,7 +66,3 @@ async def create_records(owner, *, label, room_revenue="100"):
 async def create_tenant(accounts):
     owner = await accounts.create_owner()
     return Tenant(owner, await create_records(owner, label="own"))
-
-
-async def list_items(client, path, **parameters):
-    return read_json(await client.get(path, params=parameters))["items"]

@@ -16,12 +16,12 @@ from pergola.inventory.locks import lock_properties
 from pergola.inventory.models import PropertyDailyTotal, UnitNight
 from tests.database_proxy import run_database_proxy
 from tests.event_streams import RESYNC, open_event_stream
-from tests.factories import create_booking, create_unit, read_json
+from tests.factories import create_booking, create_unit, list_items, read_json
 from tests.live_server import run_live_server
 from tests.polling import wait_until, wait_until_blocked
 from tests.reliability.api_requests import build_request, send_request
 from tests.reliability.booking_writers import CONNECTION_FAILURE, NIGHT_COUNT, run_booking_writers
-from tests.reliability.records import build_stay, list_items
+from tests.reliability.records import build_stay
 from tests.reliability.run_size import SCALE
 from tests.sign_in import SignInFlow
 

@@ -1,12 +1,5 @@
-import pytest
-
 from tests.factories import create_booking, read_json
 from tests.reliability.records import build_stay
-
-
-@pytest.fixture
-async def staff(accounts, owner, hotel):
-    return await accounts.create_staff(owner, [hotel])
 
 
 async def read_author(client, booking):

@@ -13,9 +13,10 @@ from tests.factories import (
     create_property,
     create_unit,
     invite_member,
+    list_items,
     read_json,
 )
-from tests.reliability.records import build_period, build_stay, format_day, list_items
+from tests.reliability.records import build_period, build_stay, format_day
 from tests.reliability.run_size import SCALE, SEED
 
 WRITER_COUNT = 50

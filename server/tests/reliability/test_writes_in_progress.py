@@ -24,11 +24,6 @@ def app(accounts):
     return accounts.app
 
 
-@pytest.fixture
-async def staff(accounts, owner, hotel):
-    return await accounts.create_staff(owner, [hotel])
-
-
 @pytest.mark.parametrize(("method", "body"), [("DELETE", None), ("PATCH", {"property_ids": []})])
 async def test_access_change_waits_for_the_members_write(
     app, session, owner, staff, unit, method, body

@@ -2,9 +2,7 @@
 
 import pytest
 
-
-async def list_items(client, path, **params):
-    return (await client.get(path, params=params)).json()["items"]
+from tests.factories import list_items
 
 
 async def get_tonight(client):

@@ -30,8 +30,8 @@ def validate_edit(booking: Booking, values: Mapping[str, Any], *, caller: Caller
         check_out = values.get("check_out", booking.check_out)
         validate_stay_dates(check_in, check_out)
         validate_dates_for_status(booking.status, check_in, check_out, today=caller.today)
-    has_slept = booking.status == BookingStatus.IN_HOUSE and booking.check_in < caller.today
-    if has_slept and "property_id" in values:
+    has_past_night = booking.status == BookingStatus.IN_HOUSE and booking.check_in < caller.today
+    if has_past_night and "property_id" in values:
         raise FieldError(
             "property_id",
             "stay_started",

@@ -34,8 +34,8 @@ async def create_booking(session: AsyncSession, *, caller: Caller, request: Book
     )
     validate_capacity(adults=request.adults, children=request.children, max_guests=unit.max_guests)
 
-    booking, is_new = await insert_booking(session, caller=caller, request=request)
-    if is_new:
+    booking, is_created = await insert_booking(session, caller=caller, request=request)
+    if is_created:
         session.add(
             BookingEvent(
                 booking_id=booking.id,

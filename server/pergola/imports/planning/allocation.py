@@ -22,7 +22,7 @@ from pergola.imports.planning.units import OrgUnit
 from pergola.inventory.models import UnitNight
 
 # A row and the units that it may take.
-Request = tuple[ParsedRow, list[OrgUnit]]
+UnitRequest = tuple[ParsedRow, list[OrgUnit]]
 
 
 @dataclass
@@ -39,7 +39,7 @@ class Occupancy:
 
 
 async def load_occupancy(
-    session: AsyncSession, requests: Sequence[Request], *, caller: Caller
+    session: AsyncSession, requests: Sequence[UnitRequest], *, caller: Caller
 ) -> Occupancy:
     units_by_id = {unit.id: unit for _, units in requests for unit in units}
     holder_columns = (UnitNight.unit_id, UnitNight.booking_id, UnitNight.block_id)
@@ -65,7 +65,7 @@ async def load_occupancy(
 
 
 def allocate_units(
-    requests: Sequence[Request], occupancy: Occupancy, outcomes: Outcomes, *, today: date
+    requests: Sequence[UnitRequest], occupancy: Occupancy, outcomes: Outcomes, *, today: date
 ) -> None:
     # Rows with one unit go first, in file order. Room types follow by date, which packs them best.
     fixed_requests = [request for request in requests if len(request[1]) == 1]

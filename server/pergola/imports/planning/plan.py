@@ -11,7 +11,7 @@ from pergola.imports.formats.statuses import CANCELLED_STATUSES
 from pergola.imports.limits import validate_total_night_count
 from pergola.imports.parsing.dialects import Dialect
 from pergola.imports.parsing.rows import ParsedRow, RowParser
-from pergola.imports.planning.allocation import Request, allocate_units, load_occupancy
+from pergola.imports.planning.allocation import UnitRequest, allocate_units, load_occupancy
 from pergola.imports.planning.known_bookings import load_known_bookings
 from pergola.imports.planning.matching import BookingMatcher
 from pergola.imports.planning.outcomes import Outcomes
@@ -63,7 +63,7 @@ async def plan_rows(
         outcomes=outcomes,
         precision=caller.currency_precision,
     )
-    requests: list[Request] = []
+    requests: list[UnitRequest] = []
     for row in matcher.remove_known_rows(rows):
         units = directory.resolve_units(row.record)
         if units is None:
