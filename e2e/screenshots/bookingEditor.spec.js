@@ -1,6 +1,7 @@
 const { API_URL } = require('../support/addresses');
 const { openTab } = require('../support/app');
 const {
+  chooseDates,
   chooseOption,
   fillGuest,
   getFeedRow,
@@ -45,10 +46,22 @@ test('booking conflict', async ({ openDevice, owner }) => {
   await pressSave(page);
   await expect(page.getByText('is booked by')).toBeVisible();
   await captureScreen(page, 'booking-form-conflict');
+  await getPicker(page, 'Check-out').click();
+  await expect(page.getByRole('dialog').getByText('Taken').first()).toBeVisible();
+  await captureScreen(page, 'booking-form-taken-nights');
+});
+
+test('a longer stay and its new total', async ({ openDevice, owner }) => {
+  await owner.addOrganisation({ currency: 'JPY' });
+  await owner.addBooking((await owner.addProperty()).units[0], { room_revenue: '100000' });
+  const page = await openEditForm(await openDevice(owner));
+  await chooseDates(page, owner, 0, 5);
+  await captureScreen(page, 'booking-form-new-total');
 });
 
 test('long values and a concurrent edit', async ({ openDevice, owner }) => {
   await owner.addOrganisation({ currency: 'IDR', timezone: 'Asia/Makassar' });
+  await owner.request('PATCH', '/me', { name: 'Inês Costa' });
   const member = await owner.addMember({ role: 'owner' });
   const { units } = await owner.addProperty({
     name: 'Ubud Riverside Hideaway and Spa',

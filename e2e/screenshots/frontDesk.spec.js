@@ -50,6 +50,8 @@ async function addBusyDay(owner) {
   });
 }
 
+test.beforeEach(({ owner }) => owner.request('PATCH', '/me', { name: 'Inês Costa' }));
+
 test('front desk lists', async ({ owner, openDesk }) => {
   await addBusyDay(owner);
   const page = await openDesk();
@@ -64,6 +66,8 @@ test('front desk lists', async ({ owner, openDesk }) => {
   await getSegment(page, 'In-house').click();
   await page.context().setOffline(true);
   await captureScreen(page, 'front-desk-offline');
+  await openBooking(page, 'Ingrid Larsen');
+  await captureScreen(page, 'booking-from-cache');
 });
 
 test('front desk without data', async ({ owner, openDevice }) => {

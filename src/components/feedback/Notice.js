@@ -15,16 +15,19 @@ export function Notice({ message, tone = 'error', icon, actionLabel, onAction, c
       style={{ backgroundColor: getToneColors(tone).background }}
     >
       <Icon name={icon ?? (isError ? 'alert-circle-outline' : 'information-circle-outline')} tone={tone} />
-      <AppText
-        role={isError ? 'alert' : undefined}
-        aria-live="polite"
-        variant="secondary"
-        tone={tone}
-        className="flex-1 py-2.5"
-      >
-        {message}
-      </AppText>
-      {actionLabel ? <TextLink label={actionLabel} tone={tone} onPress={onAction} /> : null}
+      {/* A long action wraps below the message instead of narrowing it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+        <AppText
+          role={isError ? 'alert' : undefined}
+          aria-live="polite"
+          variant="secondary"
+          tone={tone}
+          className="shrink grow basis-40 py-2.5"
+        >
+          {message}
+        </AppText>
+        {actionLabel ? <TextLink label={actionLabel} tone={tone} onPress={onAction} /> : null}
+      </View>
     </View>
   );
 }
