@@ -1,5 +1,5 @@
 const { API_URL } = require('./support/addresses');
-const { getButton, pressButton, signInThroughPopup } = require('./support/app');
+const { dropNextWriteResponse, getButton, pressButton, signInThroughPopup } = require('./support/app');
 const { addHotel, getDay, getNextMonthDate, openCalendar } = require('./support/calendar');
 const { expect, test } = require('./support/fixtures');
 
@@ -117,14 +117,9 @@ test('a conflict links to the other block, whose removal lets the form save', as
 test('a retry after a lost response saves once', async ({ openDevice, owner }) => {
   await owner.addProperty();
   const page = await openNewBlock(openDevice, owner);
-  async function dropResponse(route) {
-    await route.fetch();
-    await route.fulfill({ status: 503, json: { code: 'unavailable' } });
-  }
-  await page.route(`${API_URL}/blocks`, dropResponse, { times: 1 });
-
+  await dropNextWriteResponse(page);
   await submitBlock(page);
-  await expect(page.getByText(/briefly unavailable/)).toBeVisible();
+  await expect(page.getByText(/taking too long/)).toBeVisible();
   await submitBlock(page);
 
   await expect(page.getByText('1 night blocked')).toBeVisible();

@@ -1,5 +1,5 @@
 const { API_URL } = require('./support/addresses');
-const { getButton, signInThroughPopup } = require('./support/app');
+const { dropNextWriteResponse, getButton, signInThroughPopup } = require('./support/app');
 const {
   expect,
   getInput,
@@ -12,13 +12,7 @@ const {
 
 /** Presses Save so that the server handles the request but the app gets no response. */
 async function saveWithLostResponse(page) {
-  let isLost = false;
-  await page.route(`${API_URL}/bookings**`, async (route) => {
-    if (isLost || route.request().method() === 'GET') return route.fallback();
-    isLost = true;
-    await route.fetch();
-    return route.abort('timedout');
-  });
+  await dropNextWriteResponse(page);
   await pressSave(page);
   await expect(page.getByText('Pergola is taking too long to answer.')).toBeVisible();
 }

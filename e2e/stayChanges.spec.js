@@ -1,4 +1,4 @@
-const { getButton } = require('./support/app');
+const { dropNextWriteResponse, getButton } = require('./support/app');
 const { chooseOption, saveBooking } = require('./support/bookingForm');
 const {
   chooseMenuAction,
@@ -91,7 +91,22 @@ test.describe('extend', () => {
     await expect(getField(secondPage, 'Room revenue')).toContainText('€1,400.00');
   });
 
-  test('a taken night can be had in another unit', async ({ addStay, openDesk }) => {
+  test('a retry after a lost response adds the night once', async ({ owner, addStay, openDesk }) => {
+    const { id } = await addStay(FIVE_NIGHT_STAY);
+    const page = await openDesk('In-house');
+    const sheet = await openSheet(page, 'Extend');
+    await dropNextWriteResponse(page);
+    await getButton(sheet, /^Extend to/).click();
+    await expect(sheet.getByRole('radio', { name: /^Keep the total/ })).toContainText('€1,200');
+    await getButton(sheet, /^Extend to/).click();
+    await expect(sheet).toBeHidden();
+    expect(await owner.request('GET', `/bookings/${id}`)).toMatchObject({
+      night_count: 6,
+      room_revenue: '1200.00',
+    });
+  });
+
+  test('a stay whose next night is taken extends in another unit', async ({ addStay, openDesk }) => {
     await addStay(FIVE_NIGHT_STAY);
     await addStay({ from: 3, to: 5, guest_name: 'Marta Ruiz' });
     const page = await openBooking(await openDesk('In-house'));

@@ -52,7 +52,7 @@ test('booking conflict', async ({ openDevice, owner }) => {
 });
 
 test('a longer stay and its new total', async ({ openDevice, owner }) => {
-  await owner.addOrganisation({ currency: 'JPY' });
+  await owner.request('PATCH', `/orgs/${owner.organisation.id}`, { currency: 'JPY' });
   await owner.addBooking((await owner.addProperty()).units[0], { room_revenue: '100000' });
   const page = await openEditForm(await openDevice(owner));
   await chooseDates(page, owner, 0, 5);

@@ -39,6 +39,17 @@ function disconnectServer(page) {
   return page.route(`${API_URL}/**`, (route) => route.abort());
 }
 
+/** Lets the server handle the next write, and gives the app a timeout instead of the response. */
+function dropNextWriteResponse(page) {
+  let isDropped = false;
+  return page.route(`${API_URL}/**`, async (route) => {
+    if (isDropped || route.request().method() === 'GET') return route.fallback();
+    isDropped = true;
+    await route.fetch();
+    return route.abort('timedout');
+  });
+}
+
 function reconnectServer(page) {
   return page.unroute(`${API_URL}/**`);
 }
@@ -52,6 +63,7 @@ function getOfflineBanner(page) {
 
 module.exports = {
   disconnectServer,
+  dropNextWriteResponse,
   getButton,
   getOfflineBanner,
   getScopeSwitcher,

@@ -10,22 +10,8 @@ function toMinorUnits(amount, precision) {
 }
 
 function fromMinorUnits(minorUnits, precision) {
-  if (minorUnits < 0n) return `-${fromMinorUnits(-minorUnits, precision)}`;
   const digits = String(minorUnits).padStart(precision + 1, '0');
   return precision === 0 ? digits : `${digits.slice(0, -precision)}.${digits.slice(-precision)}`;
-}
-
-export function sumAmounts(amounts, precision) {
-  const total = amounts.reduce((sum, amount) => sum + toMinorUnits(amount, precision), 0n);
-  return fromMinorUnits(total, precision);
-}
-
-export function subtractAmounts(minuend, subtrahend, precision) {
-  return fromMinorUnits(toMinorUnits(minuend, precision) - toMinorUnits(subtrahend, precision), precision);
-}
-
-export function multiplyAmount(amount, count, precision) {
-  return fromMinorUnits(toMinorUnits(amount, precision) * BigInt(count), precision);
 }
 
 /** Returns the total of a shorter or longer stay at the same nightly rate, rounded half up once. */

@@ -5,12 +5,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, displayToast, FormScreen, Notice } from '../../components';
+import { displayToast, Notice } from '../../components';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { ROUTES } from '../../navigation/routes';
-import { useWriteDisabledReason } from '../connectivity/connectivityHooks';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { useFormDraft } from '../drafts/draftHooks';
+import { EditorScreen } from '../editor/EditorScreen';
 import { useScope } from '../scope/useScope';
 import { useToday } from '../session/sessionHooks';
 import { buildNewFormValues, toFormValues } from './bookingValues';
@@ -69,9 +70,9 @@ function BookingFields({ form, allProperties, submission, registerSection }) {
 export function BookingForm({ title, booking, initialValues, properties }) {
   const { t } = useTranslation('bookingEditor');
   const navigation = useNavigation();
-  const disabledReason = useWriteDisabledReason();
   const form = useBookingForm({ booking, initialValues, properties });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty } = form.formState;
+  const { runAction, isRunning, error } = useAsyncAction();
   const { discardDialog, allowLeaving } = useDiscardConfirmation(isDirty);
   const { scrollViewRef, scrollToTop, scrollToErrors, registerSection } = useErrorScrolling();
   const submission = useBookingSubmission({ form, booking, onSaved: openDetail, onRefused: revealRefusal });
@@ -90,29 +91,28 @@ export function BookingForm({ title, booking, initialValues, properties }) {
     else navigation.replace(ROUTES.bookingOverview, { bookingId: savedBooking.id });
   }
 
-  function revealRefusal(error) {
-    if (!error || error.conflict) scrollToTop();
-    else scrollToErrors(error.fields ?? {});
+  function revealRefusal(refusal) {
+    if (!refusal || refusal.conflict) scrollToTop();
+    else scrollToErrors(refusal.fields ?? {});
   }
 
-  const footer = (
-    <>
-      {errors.root?.server ? <Notice message={errors.root.server.message} /> : null}
-      <Button
-        label={t('save')}
-        loading={isSubmitting}
-        disabledReason={disabledReason}
-        onPress={form.handleSubmit(submission.submitValues, scrollToErrors)}
-      />
-    </>
-  );
+  const editor = {
+    submitForm: () => runAction(form.handleSubmit(submission.submitValues, scrollToErrors)),
+    isSaving: isRunning,
+    error,
+    validationMessage: errors.root?.server?.message,
+    discardDialog,
+  };
 
   return (
-    <FormScreen
+    <EditorScreen
+      editor={editor}
+      submitLabel={t('save')}
       title={isCancelled ? t('titles.notes') : title}
+      onBack={undefined}
       onClose={navigation.goBack}
       banner={<OfflineBanner />}
-      footer={footer}
+
       scrollViewRef={scrollViewRef}
     >
       {submission.concurrentEdit ? <ConcurrentEditNotice {...submission.concurrentEdit} /> : null}
@@ -129,7 +129,6 @@ export function BookingForm({ title, booking, initialValues, properties }) {
       <View ref={registerSection('notes')}>
         <NotesField form={form} />
       </View>
-      {discardDialog}
-    </FormScreen>
+    </EditorScreen>
   );
 }

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FormPhoneField, FormTextField } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { MAX_NAME_LENGTH } from '../editor/NameField';
 import { readPhone, toGuestFormValues } from './bookingValues';
 import { GuestSuggestions } from './GuestSuggestions';
-
-const MAX_NAME_LENGTH = 100;
 
 export function GuestFields({ form, baseline }) {
   const { t } = useTranslation('bookingEditor');

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { setFormErrors } from '../../api/errorMessages';
@@ -18,8 +18,6 @@ export function useBookingSubmission({ form, booking, onSaved, onRefused }) {
   const [attempts, setAttempts] = useDraftState('attempts', []);
   const [conflictError, setConflictError] = useState(null);
   const [concurrentEdit, setConcurrentEdit] = useState(null);
-  // A second tap can arrive before the button renders as disabled.
-  const isInFlight = useRef(false);
 
   function rebaseForm(values, latestBooking) {
     const originalValues = baseline ?? attempts[0] ?? values;
@@ -44,8 +42,6 @@ export function useBookingSubmission({ form, booking, onSaved, onRefused }) {
   }
 
   async function submitValues(formValues) {
-    if (isInFlight.current) return;
-    isInFlight.current = true;
     const values = toBookingValues(formValues, { precision, savedPhone: baseline?.guest_phone });
     setAttempts([...attempts, values]);
     setConflictError(null);
@@ -55,8 +51,6 @@ export function useBookingSubmission({ form, booking, onSaved, onRefused }) {
       else rebaseForm(values, result.latestBooking);
     } catch (error) {
       showError(error);
-    } finally {
-      isInFlight.current = false;
     }
   }
 

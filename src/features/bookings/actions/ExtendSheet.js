@@ -34,9 +34,10 @@ export function ExtendSheet({ initialBooking, onClose, ...sheetProps }) {
     },
   });
   const addedNightCount = useWatch({ control: form.control, name: 'added_night_count' });
+  // Nights are added to the stay as it was when the sheet opened, so a retry after a lost response adds none.
+  const toNightCount = Math.max(initialBooking.night_count + addedNightCount, booking.night_count);
   const fromNightCount = booking.night_count;
-  const toNightCount = fromNightCount + addedNightCount;
-  const checkOut = addDays(booking.check_out, addedNightCount);
+  const checkOut = addDays(booking.check_in, toNightCount);
   const date = formatDate(checkOut, 'weekday', today);
 
   async function extendStay(amount) {
