@@ -13,32 +13,37 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.pageBackground,
   },
-  label: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingLeft: 6 },
-  // One night has no room for the icon beside the text.
-  stackedLabel: { alignItems: 'flex-start', paddingLeft: 4, paddingTop: 2 },
+  label: { columnGap: 3, paddingLeft: 5 },
 });
 
 /** Fills the visible part of a bar whose start is off screen, and hides when that part is too narrow. */
 function BarLabel({ left, width, scrollX, label, icon, tone }) {
   // A derived value changes only for the bars that cross the edge, so no other label is updated.
   const offset = useDerivedValue(() => clamp(scrollX.get() - left, 0, width));
-  // A margin, unlike a transform, narrows the text, which then ellipsises.
-  const offsetStyle = useAnimatedStyle(() => ({
-    marginLeft: offset.get(),
-    opacity: width - offset.get() < DAY_WIDTH ? 0 : 1,
-  }));
-  const isStacked = width === DAY_WIDTH;
+  const layoutStyle = useAnimatedStyle(() => {
+    const visibleWidth = width - offset.get();
+    // Under two nights there is no room for the icon beside the text.
+    const isStacked = visibleWidth < 2 * DAY_WIDTH;
+    return {
+      // A margin, unlike a transform, narrows the text, which then ellipsises.
+      marginLeft: offset.get(),
+      flexDirection: isStacked ? 'column' : 'row',
+      alignItems: isStacked ? 'flex-start' : 'center',
+      opacity: visibleWidth < DAY_WIDTH ? 0 : 1,
+    };
+  });
+  const isOneNight = width === DAY_WIDTH;
 
   return (
     <View className="mr-0.5 overflow-hidden">
-      <Animated.View style={[isStacked ? styles.stackedLabel : styles.label, offsetStyle]}>
-        <Icon name={icon} size={isStacked ? 10 : 12} tone={tone} />
+      <Animated.View style={[styles.label, layoutStyle]}>
+        <Icon name={icon} size={11} tone={tone} />
         <AppText
-          variant={isStacked ? 'micro' : 'caption'}
+          variant={isOneNight ? 'micro' : 'caption'}
           weight="semibold"
           tone={tone}
           numberOfLines={1}
-          maxFontSizeMultiplier={isStacked ? 1 : 1.3}
+          maxFontSizeMultiplier={isOneNight ? 1 : 1.15}
           className="max-w-full shrink"
         >
           {label}
