@@ -188,7 +188,7 @@ test.describe('move', () => {
     await expect(getButton(page, /^Terrace.*Blocked/)).toBeDisabled();
   });
 
-  test("a refused swap names the booking in the other guest's way", async ({ addStay, openDesk }) => {
+  test('a refused swap names the conflicting booking', async ({ addStay, openDesk }) => {
     await addStay();
     await addStay({ from: 3, to: 5, guest_name: 'Marta Ruiz' });
     await addStay({ to: 5, unitIndex: 1, guest_name: 'Kenji Sato' });

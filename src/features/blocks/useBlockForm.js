@@ -8,7 +8,11 @@ import { playSuccessHaptic } from '../../utils/haptics';
 import { useFormDraft } from '../drafts/draftHooks';
 import { useAddBlocksMutation, useEditBlockMutation, useRemoveBlockMutation } from './blocksApi';
 
-/** An empty `unitIds` is the whole property. */
+/**
+ * An empty `unitIds` is the whole property.
+ *
+ * @param {import('./blocksApi').Block} block
+ */
 function toFormValues({ start_date, end_date, unit_id, reason, note }) {
   return {
     range: { startDate: start_date, endDate: end_date },

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../components';
-import { getLoneUnitId } from './unitOptions';
+import { getOnlyUnitId } from './unitOptions';
 
 export function PropertyField({ form, properties, onChange }) {
   const { t } = useTranslation('bookingEditor');
@@ -17,7 +17,7 @@ export function PropertyField({ form, properties, onChange }) {
 
   function changeProperty(propertyId) {
     if (propertyId === field.value) return;
-    const unitId = getLoneUnitId(properties.find(({ id }) => id === propertyId));
+    const unitId = getOnlyUnitId(properties.find(({ id }) => id === propertyId));
     field.onChange(propertyId);
     form.setValue('unit_id', unitId, { shouldDirty: true, shouldValidate: unitId !== null });
     onChange();

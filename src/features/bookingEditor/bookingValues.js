@@ -2,7 +2,7 @@
 import { formatAmountInput, parseAmount } from '../../utils/amounts';
 import { addDays } from '../../utils/dates';
 import { parsePhone, splitPhone } from '../../utils/phone';
-import { getLoneUnitId } from './unitOptions';
+import { getOnlyUnitId } from './unitOptions';
 
 const BOOKING_FIELDS = [
   'status',
@@ -42,6 +42,7 @@ export function toGuestFormValues({ guest_name, guest_phone, guest_email }) {
   };
 }
 
+/** @param {import('../bookings/bookingsApi').Booking} booking */
 export function toFormValues(booking) {
   return {
     ...pickFields(booking, ['id', ...BOOKING_FIELDS]),
@@ -73,7 +74,7 @@ export function buildNewFormValues({ id, initialValues = {}, properties, scope, 
     activeProperties.find(({ units }) => units.some((unit) => unit.id === initialValues.unit_id)) ??
     activeProperties.find((candidate) => candidate.id === (initialValues.property_id ?? scope)) ??
     (activeProperties.length === 1 ? activeProperties[0] : undefined);
-  const unitId = initialValues.unit_id ?? getLoneUnitId(property);
+  const unitId = initialValues.unit_id ?? getOnlyUnitId(property);
   const maxGuests = property?.units.find((unit) => unit.id === unitId)?.max_guests;
   const checkIn = initialValues.check_in ?? today;
 

@@ -1,5 +1,5 @@
 /** The id of the property's only active unit, or null. */
-export function getLoneUnitId(property) {
+export function getOnlyUnitId(property) {
   const activeUnits = property?.units.filter(({ active }) => active) ?? [];
   return activeUnits.length === 1 ? activeUnits[0].id : null;
 }

@@ -7,7 +7,7 @@ import { QueryView } from '../connectivity/QueryView';
 import { usePropertiesQuery } from '../scope/scopeApi';
 import { useScope } from '../scope/useScope';
 
-/** Stands in for the month while the scope is all properties. */
+/** Replaces the month view while the scope is all properties. */
 export function PropertyPrompt() {
   const { t } = useTranslation('calendar');
   const query = usePropertiesQuery();

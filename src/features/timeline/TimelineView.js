@@ -18,7 +18,7 @@ import { TimelineSkeleton } from './TimelineSkeleton';
 import { TodayButton } from './TodayButton';
 import { useDateScroll } from './useDateScroll';
 
-// A fling passes several weeks, and only the one where it slows down is worth a request.
+// A fling passes several weeks, and only the range at which it settles is requested.
 const RANGE_DEBOUNCE_MS = 120;
 // The loaded range extends some weeks around a date, and must stay within the dates that the server accepts.
 const DATE_LIMIT_MARGIN_DAYS = 42;

@@ -35,7 +35,7 @@ export function countLabelCharacters(barWidth) {
   return Math.floor((barWidth - LABEL_INSET) / AVERAGE_CHARACTER_WIDTH);
 }
 
-/** The dates to load and draw while the left edge is in week `weekIndex`, with a week to spare on each side. */
+/** The dates to load and draw while the left edge is in week `weekIndex`, with a margin of one week on each side. */
 export function getWindowRange({ originDate, weekIndex, viewportWidth }) {
   const startDate = addDays(originDate, (weekIndex - 1) * DAYS_PER_WEEK);
   const weekCount = Math.ceil(viewportWidth / WEEK_WIDTH) + 3;

@@ -12,6 +12,8 @@ import { formatFieldValue } from './fieldValues';
 import { HistoryCard } from './HistoryCard';
 import { StayCard } from './StayCard';
 
+/** @typedef {import('../../../api/baseApi').Schemas} Schemas */
+
 function FieldValues({ booking, fields }) {
   const { t } = useTranslation('bookings');
   const organisation = useOrganisation();
@@ -61,6 +63,11 @@ function UndoNotice({ booking, onAction }) {
   );
 }
 
+/**
+ * `booking` is a summary when it was opened offline.
+ *
+ * @param {{booking: Schemas['BookingDetail'] | Schemas['BookingSummary'], onAction: Function}} props
+ */
 export function BookingCards({ booking, onAction }) {
   const { t } = useTranslation('bookings');
   return (
