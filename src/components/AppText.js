@@ -19,6 +19,7 @@ export function AppText({
   tabular = false,
   align,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }) {
   const { weight: defaultWeight, ...metrics } = textVariants[variant];
@@ -32,5 +33,13 @@ export function AppText({
     ...(tabular && { fontVariant: ['tabular-nums'] }),
     ...(textProps.adjustsFontSizeToFit && createFittingStyle(metrics)),
   };
-  return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps} />;
+  // Unlike View, Text does not map aria-live to the native prop.
+  return (
+    <Text
+      accessibilityLiveRegion={liveRegion}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyle, style]}
+      {...textProps}
+    />
+  );
 }

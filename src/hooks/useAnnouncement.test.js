@@ -7,5 +7,5 @@ test('a field error is announced on iOS, and is only a live region on Android', 
   await render(<FieldFrame error="Enter a name." />);
   const messages = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
   expect(messages).toEqual(Platform.OS === 'ios' ? ['Enter a name.'] : []);
-  expect(screen.getByRole('alert')).toHaveProp('aria-live', 'polite');
+  expect(screen.getByRole('alert')).toHaveProp('accessibilityLiveRegion', 'polite');
 });

@@ -9,7 +9,8 @@ const TRACK_COLORS = { false: colors.inputBorder, true: colors.action };
 export function AppSwitch({ label, value, onChange, disabled }) {
   return (
     <Switch
-      aria-label={label}
+      // Switch ignores aria-label on phones.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

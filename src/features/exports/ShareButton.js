@@ -38,7 +38,12 @@ export function ShareButton({ dates }) {
   return (
     <>
       {isDownloading ? (
-        <ActivityIndicator aria-label={t('preparing')} color={colors.action} className="-mr-1 h-11 w-11" />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('preparing')}
+          color={colors.action}
+          className="-mr-1 h-11 w-11"
+        />
       ) : (
         <IconButton icon="share-outline" label={t('share')} onPress={menu.open} className="-mr-1" />
       )}
