@@ -56,6 +56,7 @@ export { HeaderPill } from './frames/HeaderPill';
 export {
   LIST_CONTENT_STYLE,
   LIST_CONTENT_STYLE_WITH_FLOATING_BUTTON,
+  LIST_WINDOW_SIZE,
   ScreenScrollView,
 } from './frames/ScreenScrollView';
 export { StackScreen, FormScreen } from './frames/StackScreen';

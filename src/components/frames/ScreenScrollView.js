@@ -2,6 +2,8 @@ import { ScrollView } from 'react-native';
 
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 
+/** The `windowSize` of a list that can be long, in viewports. */
+export const LIST_WINDOW_SIZE = 7;
 export const LIST_CONTENT_STYLE = {
   flexGrow: 1,
   gap: 12,

@@ -4,6 +4,7 @@ import { SectionList } from 'react-native';
 
 import {
   LIST_CONTENT_STYLE_WITH_FLOATING_BUTTON,
+  LIST_WINDOW_SIZE,
   Notice,
   SectionHeader,
   SkeletonList,
@@ -20,7 +21,6 @@ import { useFeedPaging } from './useFeedPaging';
 
 // Rows and headers carry their own spacing, so that a sticky header covers the full width.
 const CONTENT_STYLE = { flexGrow: 1, paddingBottom: LIST_CONTENT_STYLE_WITH_FLOATING_BUTTON.paddingBottom };
-const MOUNTED_VIEWPORT_COUNT = 7;
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 function DateHeader({ date }) {
@@ -67,7 +67,7 @@ export function FeedList({ query, emptyState }) {
       renderSectionHeader={renderSectionHeader}
       stickySectionHeadersEnabled
       initialNumToRender={20}
-      windowSize={MOUNTED_VIEWPORT_COUNT}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={CONTENT_STYLE}

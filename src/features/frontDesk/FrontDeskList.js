@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { Button, EmptyState, LIST_CONTENT_STYLE } from '../../components';
+import { Button, EmptyState, LIST_CONTENT_STYLE, LIST_WINDOW_SIZE } from '../../components';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { ROUTES } from '../../navigation/routes';
 import { useIsOffline } from '../connectivity/connectivityHooks';
@@ -61,6 +61,7 @@ export function FrontDeskList({
       data={rows}
       renderItem={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={LIST_WINDOW_SIZE}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
