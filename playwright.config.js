@@ -2,6 +2,6 @@ const { createConfig } = require('./e2e/support/createConfig');
 
 module.exports = createConfig({
   testDir: 'e2e',
-  testIgnore: 'screenshots/**',
+  testIgnore: ['benchmarks/**', 'screenshots/**'],
   serverFlags: '--no-demo-data',
 });
