@@ -5,6 +5,7 @@ from datetime import date
 import pytest
 
 from tests.imports.uploads import (
+    build_csv,
     build_row,
     build_workbook,
     get_only_booking,
@@ -97,3 +98,48 @@ async def test_a_booking_whose_cells_resemble_headers_is_not_the_header_row(owne
     report = await import_file(owner, content.encode())
 
     assert (report["headers"][0], report["row_count"]) == ("Gość", 2)
+
+
+@pytest.mark.parametrize(
+    "cell", [{"guest": "Ana (CANCELLED)"}, {"notes": "Cancelled flight, late"}]
+)
+async def test_text_that_mentions_a_cancellation_is_asked_about(owner, unit, cell):
+    report = await import_rows(owner, build_row(**cell))
+
+    assert [status["source_word"] for status in report["unknown_statuses"]] == [*cell.values()]
+
+
+async def test_the_owner_keeps_a_booking_whose_note_mentions_a_cancellation(owner, unit):
+    note = "Cancelled flight, late"
+
+    await import_rows(owner, build_row(notes=note), status_mapping={note: "confirmed"})
+
+    assert (await get_only_booking(owner))["status"] == "confirmed"
+
+
+async def test_a_last_name_column_beside_the_full_name_is_not_repeated(owner, unit):
+    await import_rows(owner, build_row(surname="Ruiz"))
+
+    assert (await get_only_booking(owner))["guest_name"] == "Marta Ruiz"
+
+
+async def test_an_arrival_hour_after_the_date_is_ignored(owner, unit):
+    await import_rows(owner, build_row(arrival="2 April 2027 3pm"))
+
+    assert (await get_only_booking(owner))["check_in"] == "2027-04-02"
+
+
+async def test_a_second_table_that_adds_a_column_is_imported_with_the_first(owner, unit):
+    later_row = build_row(arrival="2027-05-02", departure="2027-05-05", notes="Cot")
+
+    report = await import_file(owner, build_csv(build_row()) + build_csv(later_row))
+
+    assert report["imported_count"] == 2
+
+
+async def test_a_second_table_with_other_columns_is_refused(owner, unit):
+    later_row = {"deposit" if key == "total" else key: cell for key, cell in build_row().items()}
+
+    report = await import_file(owner, build_csv(build_row()) + build_csv(later_row))
+
+    assert list_errors(report) == [(4, "row", "other_header")]

@@ -82,8 +82,12 @@ def remove_annotation(match: re.Match[str]) -> str:
     return match[0] if match[0].isalpha() and match[0].upper() not in CURRENCY_PRECISIONS else ""
 
 
+def match_field(header: str) -> ImportField | None:
+    return match[0] if (match := match_header(header)) else None
+
+
 def count_matched_fields(cells: Iterable[str]) -> int:
-    return len({match[0] for cell in cells if (match := match_header(cell))})
+    return len(set(map(match_field, cells)) - {None})
 
 
 def detect_source(headers: Sequence[str]) -> ImportSource:

@@ -36,6 +36,9 @@ class SheetRow(NamedTuple):
     number: int
     cells: list[str]
 
+    def get_cell(self, index: int) -> str:
+        return self.cells[index] if index < len(self.cells) else ""
+
 
 # The rows that are not empty, by sheet name. A text file's only sheet has no name.
 Sheets = dict[str | None, list[SheetRow]]

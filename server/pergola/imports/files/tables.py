@@ -15,6 +15,8 @@ from pergola.imports.responses import ImportColumn, ImportSource
 
 # A title can contain one known word by chance.
 MIN_HEADER_FIELD_COUNT = 2
+# The guest, the check-in, and the check-out or nights.
+REQUIRED_FIELD_COUNT = 3
 SAMPLE_COUNT = 3
 MAX_SAMPLE_LENGTH = 100
 
@@ -34,7 +36,7 @@ class Table:
 
     def list_cells(self, header: str) -> list[str]:
         index = self.headers.index(header)
-        return [row.cells[index] if index < len(row.cells) else "" for row in self.rows]
+        return [row.get_cell(index) for row in self.rows]
 
 
 def read_table(content: bytes, *, timezone: str, sheet_name: str | None = None) -> Table:
@@ -75,9 +77,18 @@ def score_header(row: SheetRow) -> tuple[int, int]:
     return 0, sum(map(bool, row.cells))
 
 
+def is_header(row: SheetRow) -> bool:
+    return score_header(row)[0] >= REQUIRED_FIELD_COUNT
+
+
 def find_header_row(rows: list[SheetRow]) -> SheetRow:
     """Return the header row, or a blank one above the first row of a table that has none."""
-    row = max(rows[:HEADER_SEARCH_ROW_COUNT], key=score_header)
+    row = rows[0]
+    for candidate in rows[1:HEADER_SEARCH_ROW_COUNT]:
+        # The table has begun. A better header further down belongs to another table.
+        if is_header(row) and count_dates(candidate):
+            break
+        row = max(row, candidate, key=score_header)
     if score_header(row)[0] == 0 and count_dates(row):
         return SheetRow(0, [""] * len(row.cells))
     return row

@@ -30,7 +30,7 @@ MAX_DATE_LENGTH = 60
 SERIAL_EPOCH = date(1899, 12, 30)
 SERIAL_PATTERN = re.compile(r"([0-9]{5})(?:[.,][0-9]+)?")
 COMPACT_PATTERN = re.compile(r"(20[0-9]{2})([0-9]{2})([0-9]{2})")
-TIME_PATTERN = re.compile(r"(?:T|,? +(?:at )?)[0-9]{1,2}:[0-9]{2}.*")
+TIME_PATTERN = re.compile(r"(?:T|,? +(?:at )?)[0-9]{1,2}(?::[0-9]{2}| ?[ap]m\b| ?[AP]M\b).*")
 # "10-14 Mar" is a range of days, not 10 March 2014.
 DAY_RANGE_PATTERN = re.compile(r"[0-9](?:st|nd|rd|th)? ?[-/] ?[0-9]{1,2}(?![0-9])")
 CJK_UNIT_PATTERN = re.compile("[年月日년월일]")

@@ -39,6 +39,12 @@ CANCELLED_BY_PATTERN = re.compile(
     r"(?:cancell?ed by|cancelad[ao] (?:por|pel[ao])|cancelacion por parte|annulee? par"
     r"|storniert (?:von|vom|durch)|cancellat[ao] da)"
 )
+# Finds a cancellation in free text. "Free cancellation" does not match.
+CANCELLATION_PATTERN = re.compile(
+    r"\b(?:cancell?ed|cancelad[ao]|annul[eé]e?|storniert|cancellat[ao]|annullat[ao]|geannuleerd"
+    r"|dibatalkan|cxl|no[ -]?show)\b",
+    re.IGNORECASE,
+)
 ARRIVING_PATTERN = re.compile(r"arriving in [0-9]+ days?")
 
 CHANNELS_BY_WORD = {

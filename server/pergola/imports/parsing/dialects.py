@@ -15,7 +15,7 @@ from pergola.imports.formats.dates import (
 )
 from pergola.imports.formats.numbers import infer_decimal_separator, parse_count
 from pergola.imports.formats.phones import are_international, clean_phone
-from pergola.imports.formats.statuses import CANCELLED_STATUSES, parse_status, resolve_statuses
+from pergola.imports.formats.statuses import resolve_statuses
 from pergola.imports.responses import ImportSource
 from pergola.imports.schemas import (
     DateOrder,
@@ -48,11 +48,8 @@ class Dialect:
         return any(field in self.column_mapping for field in AMOUNT_FIELDS)
 
     def get_status(self, record: Record) -> SourceStatus | None:
-        if ImportField.STATUS in self.column_mapping:
+        if ImportField.STATUS in self.column_mapping or ImportField.STATUS in record.values:
             return self.status_mapping.get(record.get_text(ImportField.STATUS))
-        # A sheet without a status column marks a cancellation with a note or a date.
-        if (note_status := parse_status(record.get_text(ImportField.NOTES))) in CANCELLED_STATUSES:
-            return note_status
         has_cancellation_date = bool(record.get_text(ImportField.CANCELLED_ON))
         return BookingStatus.CANCELLED if has_cancellation_date else BookingStatus.CONFIRMED
 

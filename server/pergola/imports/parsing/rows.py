@@ -120,6 +120,10 @@ class RowParser:
         return ParsedRow(self.record, values, self.notices)
 
     def validate_shape(self) -> None:
+        if self.record.has_other_header:
+            raise FieldError(
+                "row", "other_header", "row is below a header whose columns differ from the first"
+            )
         if self.record.has_extra_cells:
             raise FieldError(
                 "row", "extra_cells", "row has more cells than the header; quote any separator"
