@@ -2,14 +2,13 @@ from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller
 from pergola.blocks.models import Block
 from pergola.blocks.schemas import BlockResponse
-from pergola.database import match_any
+from pergola.database import bind_any_id, match_any
 from pergola.errors import NotFoundError
 from pergola.properties.models import Property, Unit
 from pergola.properties.ordering import get_unit_sort_key
@@ -20,7 +19,7 @@ BLOCKS_QUERY = (
     .outerjoin(Unit, Unit.id == Block.unit_id)
 )
 OVERLAPPING_BLOCKS_QUERY = BLOCKS_QUERY.where(
-    Block.property_id == any_(bindparam("property_ids", type_=ARRAY(Uuid()))),
+    Block.property_id == bind_any_id("property_ids"),
     Block.end_date > bindparam("start"),
     Block.start_date < bindparam("end"),
 )

@@ -1,13 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import Boolean, Uuid, any_, bindparam, exists, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Boolean, Uuid, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller, Scope
 from pergola.bookings.models import Booking
 from pergola.calendars.schemas import AvailableUnit
-from pergola.database import fetch_rows
+from pergola.database import bind_any_id, fetch_rows
 from pergola.dates import DateRange
 from pergola.errors import NotFoundError
 from pergola.inventory.models import UnitNight
@@ -19,7 +18,7 @@ UNITS_IN_SCOPE_QUERY = (
         Unit.id, Unit.name, Unit.max_guests, Unit.property_id, Property.name.label("property_name")
     )
     .join(Property, Property.id == Unit.property_id)
-    .where(Unit.property_id == any_(bindparam("property_ids", type_=ARRAY(Uuid()))))
+    .where(Unit.property_id == bind_any_id("property_ids"))
 )
 AVAILABLE_UNITS_QUERY = UNITS_IN_SCOPE_QUERY.where(
     Unit.max_guests >= bindparam("guest_count"),

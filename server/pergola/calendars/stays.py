@@ -3,19 +3,19 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Uuid, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Row, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.bookings.models import Booking, BookingMove
 from pergola.bookings.rules.actions import is_overdue
 from pergola.bookings.rules.nights import Move, Segment, derive_segments
 from pergola.calendars.schemas import CalendarStay
+from pergola.database import bind_any_id
 from pergola.dates import DateRange
 from pergola.inventory.models import UnitNight
 
 BOOKING_IDS_QUERY = select(UnitNight.booking_id).where(
-    UnitNight.property_id == any_(bindparam("property_ids", type_=ARRAY(Uuid()))),
+    UnitNight.property_id == bind_any_id("property_ids"),
     UnitNight.date >= bindparam("start"),
     UnitNight.date < bindparam("end"),
 )

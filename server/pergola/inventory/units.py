@@ -4,18 +4,18 @@ from collections.abc import Collection
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller
+from pergola.database import bind_any_id
 from pergola.errors import FieldError, NotFoundError
 from pergola.properties.models import Property, Unit
 
 UNITS_QUERY = (
     select(Unit.id, Unit.name, Unit.max_guests, Unit.property_id, Property.name)
     .join(Property, Property.id == Unit.property_id)
-    .where(Unit.id == any_(bindparam("unit_ids", type_=ARRAY(Uuid()))))
+    .where(Unit.id == bind_any_id("unit_ids"))
 )
 
 

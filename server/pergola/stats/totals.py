@@ -9,25 +9,22 @@ from sqlalchemy import (
     Executable,
     Result,
     SQLColumnExpression,
-    Uuid,
     and_,
-    any_,
     bindparam,
     func,
     select,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.bookings.models import COUNTED_STATUSES, Booking
-from pergola.database import match_any
+from pergola.database import bind_any_id, match_any
 from pergola.dates import DateRange, merge_ranges
 from pergola.properties.models import Property
 from pergola.stats.metrics import DailyTotals, Totals
 from pergola.stats.models import daily_stats
 from pergola.stats.periods import get_previous_year_range
 
-ANY_PROPERTY_IN_SCOPE = any_(bindparam("property_ids", type_=ARRAY(Uuid())))
+ANY_PROPERTY_IN_SCOPE = bind_any_id("property_ids")
 # Not IN: a generic plan would rebuild its list of parameters for every row.
 IS_COUNTED = match_any(Booking.status, COUNTED_STATUSES)
 

@@ -4,8 +4,7 @@ from collections.abc import Sequence
 from datetime import date
 from operator import attrgetter
 
-from sqlalchemy import Uuid, and_, any_, bindparam, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.access import Caller, Scope
@@ -19,12 +18,12 @@ from pergola.bookings.reads.queries import (
 )
 from pergola.bookings.reads.summaries import summarize_booking
 from pergola.bookings.responses import BookingSummary, FrontDesk, OwnerStay
-from pergola.database import fetch_rows, force_custom_plans
+from pergola.database import bind_any_id, fetch_rows, force_custom_plans
 from pergola.dates import ONE_DAY, get_now
 from pergola.properties.models import Property, Unit
 
 EXPECTED_STATUSES = (BookingStatus.CONFIRMED, BookingStatus.PENDING)
-PROPERTY_IDS = any_(bindparam("property_ids", type_=ARRAY(Uuid())))
+PROPERTY_IDS = bind_any_id("property_ids")
 
 BOOKINGS_QUERY = (
     select(*list_summary_columns(TODAY_UNIT_ID))

@@ -5,15 +5,15 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pergola.bookings.models import Booking, BookingMove
 from pergola.bookings.rules.nights import Move
+from pergola.database import bind_any_id
 from pergola.errors import NotFoundError
 
-IS_REQUESTED = Booking.id == any_(bindparam("booking_ids", type_=ARRAY(Uuid())))
+IS_REQUESTED = Booking.id == bind_any_id("booking_ids")
 BOOKINGS_QUERY = (
     select(Booking, BookingMove.from_date, BookingMove.previous_unit_id)
     .outerjoin(BookingMove, BookingMove.booking_id == Booking.id)
