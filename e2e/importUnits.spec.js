@@ -45,7 +45,7 @@ test('hundreds of units and their properties are created in one step', async ({ 
     (_, index) => `Hotel ${index % 2},Guest,R${index},2040-03-04,2040-03-07,2,90`,
   );
   const page = await uploadFile([`Property,${HEADER}`, ...rows]);
-  await pressButton(page, 'Add all 460 as new units');
+  await pressButton(page, 'Add these 460 as new units');
   await pressButton(page, 'Continue');
   await expect(getButton(page, 'Import 460 bookings')).toBeVisible({ timeout: 30_000 });
   await submitImport(page);

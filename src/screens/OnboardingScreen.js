@@ -38,7 +38,7 @@ export function OnboardingScreen() {
       </View>
       <OrganisationFields form={editor.form} />
       <EditorSection title={t('invited.title')} description={t('invited.message', { email })} />
-      <DeleteAccountLink className="-mt-2 self-start" />
+      <DeleteAccountLink className="self-center" />
     </EditorScreen>
   );
 }
