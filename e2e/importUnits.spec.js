@@ -1,5 +1,13 @@
 const { getButton, pressButton } = require('./support/app');
-const { AMELIA_ROW, HEADER, expect, getHeading, submitImport, test } = require('./support/imports');
+const {
+  AMELIA_ROW,
+  HEADER,
+  chooseOption,
+  expect,
+  getHeading,
+  submitImport,
+  test,
+} = require('./support/imports');
 
 const DOUBLE_ROWS = ['Amelia Hart', 'Jonas Weber'].map(
   (name) => `${name},Double,2040-03-04,2040-03-07,2,900`,
@@ -69,4 +77,15 @@ test('a new unit can be changed from the preview', async ({ uploadFile, importAn
   await pressButton(page, 'Done');
   await pressButton(page, 'Continue');
   expect(listUnitNames(await importAndListBookings(page))).toEqual(['Double 1', 'Double 2']);
+});
+
+test('a corrected guest column resizes a new unit', async ({ uploadFile, importAndListBookings }) => {
+  const page = await uploadFile([`${HEADER},Heads`, `${AMELIA_ROW},7`]);
+  await pressButton(page, 'Continue');
+  await pressButton(page, /Not imported: Heads/);
+  await chooseOption(page, /^Heads/, 'Adults');
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('New unit · Sleeps 7')).toBeVisible();
+  await pressButton(page, 'Continue');
+  expect(await importAndListBookings(page)).toMatchObject([{ adults: 7 }]);
 });

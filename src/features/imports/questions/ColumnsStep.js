@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, OptionSheet, ScreenScrollView, SectionHeader, SelectField } from '../../../components';
 import { joinDetails } from '../../../utils/text';
+import { omitNewUnits } from '../units/unitMapping';
 import { AnswerRow, describeMatch, describeOmission } from './AnswerRow';
 import { assignColumn, findField, IMPORT_FIELDS, listMissingFields } from './columnMapping';
 import { QuestionFrame, QuestionHeading } from './QuestionFrame';
@@ -40,6 +41,11 @@ export function ColumnsStep({ flow }) {
   const mode = report.missing_columns.length > 0 ? 'missing' : 'review';
   const assignField = (header, field) => setMapping(assignColumn(mapping, header, field));
 
+  function submitColumns() {
+    // A new unit's name and capacity come from the columns.
+    flow.submitAnswer({ column_mapping: assignColumn(mapping, null, null), ...omitNewUnits(flow.options) });
+  }
+
   function describeColumn(header) {
     const field = findField(mapping, header);
     return field ? describeMatch(t(`fields.${field}`)) : describeOmission(t('columns.unused'));
@@ -51,7 +57,7 @@ export function ColumnsStep({ flow }) {
       incompleteReason={
         missingNames.length > 0 ? t('columns.incomplete', { names: missingNames.join(', ') }) : undefined
       }
-      onSubmit={() => flow.submitAnswer({ column_mapping: assignColumn(mapping, null, null) })}
+      onSubmit={submitColumns}
     >
       <ScreenScrollView>
         <QuestionHeading

@@ -95,3 +95,10 @@ export function buildUnitOptions(listingChoices, context) {
   ]);
   return { unit_mapping: Object.fromEntries(mappingEntries), new_units: newUnits };
 }
+
+/** The unit options without the new units, so that the server asks about their listings again. */
+export function omitNewUnits({ unit_mapping: mapping = {}, new_units: newUnits = [] }) {
+  const newUnitIds = new Set(newUnits.map(({ id }) => id));
+  const entries = Object.entries(mapping).filter(([, unitIds]) => !unitIds.some((id) => newUnitIds.has(id)));
+  return { unit_mapping: Object.fromEntries(entries), new_units: [] };
+}

@@ -14,10 +14,7 @@ function listMatchedListings({ report, listings, options }) {
   });
 }
 
-const chooseNewUnits = (listings) => listings.map((listing) => [listing, { newUnitCount: 1 }]);
-
-/** Keys `[listing, choice]` pairs by source name. A later pair replaces an earlier one. */
-const indexChoices = (pairs) => new Map(pairs.map((pair) => [pair[0].source_name, pair]));
+const chooseNewUnits = (listings) => listings.map(({ source_name }) => [source_name, { newUnitCount: 1 }]);
 
 /** The owner's choice for each listing. The server's match applies until the owner changes it. */
 export function useUnitChoices(flow, properties) {
@@ -25,33 +22,36 @@ export function useUnitChoices(flow, properties) {
   const { report, unitAnswer } = flow;
   const hasUnits = properties.some(({ units }) => units.length > 0);
   const activeProperties = properties.filter(({ active }) => active);
-  const [choicesByName, setChoicesByName] = useState(() =>
-    indexChoices([...(hasUnits ? [] : chooseNewUnits(report.unmatched_units)), ...unitAnswer.choices]),
+  const [choicesByName, setChoicesByName] = useState(
+    () => new Map([...(hasUnits ? [] : chooseNewUnits(report.unmatched_units)), ...unitAnswer.choices]),
   );
   const [destination, setDestination] = useState(
     unitAnswer.destination ?? getDefaultDestination(report, activeProperties),
   );
-  const addChoices = (pairs) => setChoicesByName(indexChoices([...choicesByName.values(), ...pairs]));
+  const addChoices = (entries) => setChoicesByName(new Map([...choicesByName, ...entries]));
+  const matchedListings = listMatchedListings(flow);
 
   function getChoice({ source_name: name }) {
-    if (choicesByName.has(name)) return choicesByName.get(name)[1];
+    if (choicesByName.has(name)) return choicesByName.get(name);
     return Object.hasOwn(report.unit_mapping, name) ? { unitIds: report.unit_mapping[name] } : undefined;
   }
 
   function submitChoices() {
-    const choices = [...choicesByName.values()].filter(([, choice]) => choice);
-    const options = buildUnitOptions(choices, { destination, properties, organisationName });
-    flow.submitAnswer(options, { unitAnswer: { choices, destination } });
+    const listingChoices = [...matchedListings, ...report.unmatched_units]
+      .map((listing) => [listing, choicesByName.get(listing.source_name)])
+      .filter(([, choice]) => choice);
+    const options = buildUnitOptions(listingChoices, { destination, properties, organisationName });
+    flow.submitAnswer(options, { unitAnswer: { choices: [...choicesByName], destination } });
   }
 
-  const listings = report.unmatched_units.length > 0 ? report.unmatched_units : listMatchedListings(flow);
+  const listings = report.unmatched_units.length > 0 ? report.unmatched_units : matchedListings;
   const openListings = listings.filter((listing) => !getChoice(listing));
   return {
     listings,
     openCount: openListings.length,
     getChoice,
     /** An undefined `choice` leaves the listing unanswered. */
-    setChoice: (listing, choice) => addChoices([[listing, choice]]),
+    setChoice: (listing, choice) => addChoices([[listing.source_name, choice]]),
     chooseNewUnitsForRest: () => addChoices(chooseNewUnits(openListings)),
     needsDestination: listings.some((listing) => !listing.property_name && getChoice(listing)?.newUnitCount),
     destination,
