@@ -93,6 +93,8 @@ def create_engine(
                 "jit": "off",
                 # The default of 4 assumes rotating disks, and scans a small table once per row.
                 "random_page_cost": "1.1",
+                # A year of `daily_stats` for 200 properties spills to disk at the default of 4 MB.
+                "work_mem": "16MB",
                 "idle_in_transaction_session_timeout": f"{IDLE_TRANSACTION_TIMEOUT_SECONDS}s",
             },
             **({} if settings.database_statement_cache else UNNAMED_STATEMENT_OPTIONS),

@@ -1,6 +1,7 @@
 """The production entry point: `uvicorn pergola.main:create_app --factory`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager, suppress
 
@@ -50,6 +51,8 @@ def build_app(
             run_listener(settings.database_listen_url or settings.database_url, broker),
             run_scheduler(jobs, JobContext(session_factory, mailer)),
         ):
+            # Full garbage collections then skip the objects created at start-up.
+            gc.freeze()
             yield
         # A silent database never confirms that a connection is closed.
         with suppress(TimeoutError):
