@@ -57,6 +57,7 @@ async def update_block(
     session: AsyncSession, caller: Caller, *, block_id: UUID, body: BlockUpdate
 ) -> None:
     block = await lock_record(session, caller, Block, block_id)
+    caller.require_property_access(body.property_id or block.property_id)
     require_unchanged("property_id", body.property_id, block.property_id)
     validate_dates(body.start_date or block.start_date, body.end_date or block.end_date)
     property_unit_ids = await load_unit_ids(

@@ -21,6 +21,7 @@ async def update_unit(
     session: AsyncSession, caller: Caller, *, unit_id: UUID, body: UnitUpdate
 ) -> None:
     unit = await lock_record(session, caller, Unit, unit_id)
+    caller.require_property_access(body.property_id or unit.property_id)
     require_unchanged("property_id", body.property_id, unit.property_id)
     changes = {
         name: value

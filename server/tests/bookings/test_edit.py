@@ -85,7 +85,7 @@ async def test_extending_into_another_booking_changes_nothing(owner, unit):
         ({"room_revenue": "1.001"}, {"room_revenue": "too_many_decimals"}),
         ({"guest_phone": None}, {"guest_phone": "missing"}),
         ({"guest_name": None}, {"guest_name": "string_type"}),
-        ({"status": "completed"}, {"status": "extra_forbidden"}),
+        ({"status": "completed"}, {"status": "read_only"}),
     ],
 )
 async def test_invalid_edit_is_named_and_changes_nothing(owner, unit, fields, expected):

@@ -40,6 +40,10 @@ FREE_STAY = build_stay(FREE_DAY_OFFSET)
 BLOCK = {"unit_ids": ["<unit_id>"], "reason": "maintenance", **build_period(FREE_DAY_OFFSET)}
 GUEST = {"guest_name": "Marta Ruiz", "guest_phone": "+34612345678", "room_revenue": "100"}
 ASSIGNMENT = {"role": "staff", "property_ids": ["<property_id>"]}
+IMPORT_OPTIONS = {
+    "new_units": [{**NEW_UNIT, "property_id": "<new_property_id>", "property_name": "Villa Nova"}],
+    "unit_mapping": {"Room": ["<new_unit_id>", "<unit_id>"]},
+}
 
 RULES = {
     "GET /health": Rule(PUBLIC),
@@ -76,7 +80,7 @@ RULES = {
     "GET /units": Rule(MEMBER, query=SCOPE),
     "POST /units": Rule(OWNER, body={**PROPERTY, **NEW_UNIT}),
     "POST /units/batch": Rule(OWNER, body={**PROPERTY, "units": [NEW_UNIT]}),
-    "PATCH /units/{unit_id}": Rule(OWNER, body={"name": "Annex"}),
+    "PATCH /units/{unit_id}": Rule(OWNER, body={**PROPERTY, "name": "Annex"}),
     "DELETE /units/{unit_id}": Rule(OWNER, path={"unit_id": "<empty_unit_id>"}),
     "POST /units/{unit_id}/calendar-feed": Rule(OWNER),
     "DELETE /units/{unit_id}/calendar-feed": Rule(OWNER),
@@ -97,7 +101,7 @@ RULES = {
     "GET /blocks": Rule(MEMBER, query=SCOPE_AND_DATES),
     "POST /blocks": Rule(MEMBER, body={"id": "<new_block_id>", **PROPERTY, **BLOCK}),
     "GET /blocks/{block_id}": Rule(MEMBER),
-    "PATCH /blocks/{block_id}": Rule(MEMBER, body=BLOCK),
+    "PATCH /blocks/{block_id}": Rule(MEMBER, body={**PROPERTY, **BLOCK}),
     "DELETE /blocks/{block_id}": Rule(MEMBER),
     "GET /availability": Rule(
         MEMBER, query={**SCOPE_AND_DATES, "exclude_booking_id": "<booking_id>"}
@@ -110,7 +114,7 @@ RULES = {
     "GET /events": Rule(MEMBER, query=SCOPE),
     "GET /exports/bookings.csv": Rule(MEMBER, query=SCOPE),
     "GET /exports/revenue.csv": Rule(MEMBER, query=SCOPE),
-    "POST /imports": Rule(OWNER, body={"unit_mapping": {"Room": ["<unit_id>"]}}),
+    "POST /imports": Rule(OWNER, body=IMPORT_OPTIONS),
     "PUT /statements/subscription": Rule(OWNER, body={"enabled": True}),
 }
 

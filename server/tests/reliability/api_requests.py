@@ -2,6 +2,7 @@
 
 import json
 import re
+from collections import defaultdict
 from pathlib import Path
 from urllib.parse import quote
 from uuid import uuid4
@@ -30,9 +31,9 @@ def list_id_placeholders(operation):
 
 def build_request(operation, ids):
     """Return the operation's valid `path`, `query` and `body`, for the records in `ids`."""
-    values = {"email": f"{uuid4().hex}@example.com", **ids}
+    values = defaultdict(lambda: str(uuid4()), email=f"{uuid4().hex}@example.com", **ids)
     template = json.dumps(build_template(operation))
-    return json.loads(PLACEHOLDER_PATTERN.sub(lambda m: values.get(m[1], str(uuid4())), template))
+    return json.loads(PLACEHOLDER_PATTERN.sub(lambda m: values[m[1]], template))
 
 
 def encode_body(operation, body):
