@@ -9,10 +9,7 @@ const {
   stallRequests,
 } = require('../support/analytics');
 const { disconnectServer } = require('../support/app');
-const { captureScreen, expect, test } = require('../support/screenshots');
-
-const LONG_NAME =
-  'The Grand Residences and Private Pool Villas at Tegallalang Rice Terraces, Ubud, Gianyar, Bali Island';
+const { LONG_NAME, captureScreen, expect, test } = require('../support/screenshots');
 
 /** Captures the screen once `text` has loaded and is scrolled into view. */
 async function captureText(page, name, text) {
@@ -64,11 +61,10 @@ test('reports of a new organisation', async ({ openDevice, owner }) => {
 test('reports with long names and large amounts', async ({ openDevice, owner }) => {
   test.slow();
   await owner.request('PATCH', `/orgs/${owner.organisation.id}`, { currency: 'IDR' });
-  const name = LONG_NAME.slice(0, 100);
-  const [garden, terrace] = (await owner.addProperty({ name })).units;
+  const [garden, terrace] = (await owner.addProperty({ name: LONG_NAME })).units;
   await owner.addProperty({ name: 'Villa Azul' });
   await owner.addBooking(garden, {
-    guest_name: name,
+    guest_name: LONG_NAME,
     check_out: owner.getDate(1),
     room_revenue: '12750000000',
   });

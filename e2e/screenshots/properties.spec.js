@@ -1,5 +1,5 @@
 const { getButton } = require('../support/app');
-const { captureScreen, expect, test } = require('../support/screenshots');
+const { LONG_NAME, captureScreen, expect, test } = require('../support/screenshots');
 const {
   confirmDialog,
   getRow,
@@ -8,9 +8,6 @@ const {
   openSetting,
   openUnit,
 } = require('../support/settings');
-
-const LONG_NAME =
-  'The Most Serene Estate of the Oliveiras and Laranjeiras above the Western Cliffs of Ponta da Piedade';
 
 test('new property', async ({ openDevice, owner }) => {
   const page = await openDevice(owner);

@@ -1,11 +1,8 @@
 const { Account, createEmail } = require('../support/account');
 const { API_URL } = require('../support/addresses');
 const { getButton, openTab } = require('../support/app');
-const { captureScreen, expect, test } = require('../support/screenshots');
+const { LONG_NAME, captureScreen, expect, test } = require('../support/screenshots');
 const { getRow, getTextField, openSetting } = require('../support/settings');
-
-const LONG_NAME =
-  'The Most Serene Estate of the Oliveiras and Laranjeiras above the Western Cliffs of Ponta da Piedade';
 
 test('onboarding', async ({ openDevice }) => {
   const page = await openDevice(await Account.signIn());

@@ -23,7 +23,7 @@ export function DashboardSkeleton() {
       </Card>
       <Skeleton className="gap-3">
         <MetricCardsSkeleton />
-        <Card className="h-[329px] gap-2">
+        <Card className="h-[309px] gap-2">
           <SkeletonBlock round className="h-9" />
           <PeriodFiguresSkeleton />
         </Card>

@@ -15,7 +15,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { ROUTES } from '../../navigation/routes';
 import { joinDetails, matchesSearch } from '../../utils/text';
 
-const MAX_UNIT_COUNT_WITHOUT_SEARCH = 12;
+export const MAX_UNIT_COUNT_WITHOUT_SEARCH = 12;
 
 function UnitRow({ unit }) {
   const { t } = useTranslation('properties');

@@ -4,8 +4,8 @@ import { FlatList, View } from 'react-native';
 
 import { AppText, BottomSheet, Button, SearchField, SheetRow, Stepper } from '../../../components';
 import { joinDetails, matchesSearch } from '../../../utils/text';
+import { MAX_UNIT_COUNT_WITHOUT_SEARCH } from '../../properties/UnitList';
 
-const MAX_UNIT_COUNT_WITHOUT_SEARCH = 12;
 const MAX_NEW_UNIT_COUNT = 100;
 
 function OtherChoices({ listing, choice, onChange }) {
