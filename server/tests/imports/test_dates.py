@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from pergola.imports.formats.dates import parse_date
-from tests.imports.uploads import build_row, import_rows, list_notices
+from tests.imports.uploads import build_row, import_rows, list_errors, list_notices
 
 
 @pytest.mark.parametrize(
@@ -104,3 +104,15 @@ async def test_the_nights_give_the_departure_when_the_file_has_none(owner, unit)
     report = await import_rows(owner, build_row(departure=None, nights="2"))
 
     assert report["preview_rows"][0]["check_out"] == "2027-04-04"
+
+
+async def test_dates_that_may_start_with_a_short_year_are_refused(owner, unit):
+    row = build_row(arrival="27/04/14", departure="27/04/15")
+
+    assert list_errors(await import_rows(owner, row)) == [(2, "check_in", "ambiguous_year")]
+
+
+async def test_late_days_of_a_month_are_not_taken_for_years(owner, unit):
+    report = await import_rows(owner, build_row(arrival="26/04/27", departure="28/04/27"))
+
+    assert report["imported_count"] == 1

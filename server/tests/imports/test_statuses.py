@@ -107,3 +107,9 @@ async def test_a_completed_row_cannot_hold_future_nights(owner, unit):
     row = build_row(status="Checked out", arrival="2027-03-08", departure="2027-03-12")
 
     assert list_errors(await import_rows(owner, row)) == [(2, "status", "status_before_check_out")]
+
+
+async def test_a_cancellation_date_beside_another_status_is_refused(owner, unit):
+    row = build_row(status="Paid", **{"cancellation date": "2027-03-01"})
+
+    assert list_errors(await import_rows(owner, row)) == [(2, "cancelled_on", "status_mismatch")]

@@ -34,6 +34,9 @@ TIME_PATTERN = re.compile(r"(?:T|,? +(?:at )?)[0-9]{1,2}(?::[0-9]{2}| ?[ap]m\b| 
 # "10-14 Mar" is a range of days, not 10 March 2014.
 DAY_RANGE_PATTERN = re.compile(r"[0-9](?:st|nd|rd|th)? ?[-/] ?[0-9]{1,2}(?![0-9])")
 CJK_UNIT_PATTERN = re.compile("[年月日년월일]")
+SHORT_DATE_PATTERN = re.compile(r"([0-9]{2})[-./][0-9]{1,2}[-./]([0-9]{2})")
+NEAR_YEAR_COUNT = 2
+FAR_YEAR_COUNT = 5
 TOKEN_PATTERN = re.compile(r"[0-9]+|[a-z]+")
 
 
@@ -105,6 +108,15 @@ def infer_order_from_nights(stays: Iterable[tuple[str, str, int]]) -> set[DateOr
         if len(matching_orders) == 1:
             proven_orders.update(matching_orders)
     return proven_orders
+
+
+def may_be_year_first(texts: Iterable[str], today: date) -> bool:
+    """Recognise dates such as 27/04/14: all start with a near year, and one ends with a far one."""
+    matches = [match for text in texts if (match := SHORT_DATE_PATTERN.fullmatch(text))]
+    short_year = today.year % 100
+    return all(abs(int(match[1]) - short_year) <= NEAR_YEAR_COUNT for match in matches) and any(
+        abs(int(match[2]) - short_year) > FAR_YEAR_COUNT for match in matches
+    )
 
 
 def is_swappable(value: date) -> bool:

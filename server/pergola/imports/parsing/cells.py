@@ -7,7 +7,7 @@ from pergola.dates import MAX_DATE, MIN_DATE, DateRange
 from pergola.errors import FieldError
 from pergola.imports.files.records import Record
 from pergola.imports.formats.currencies import is_currency_mark, list_currency_marks, normalize_mark
-from pergola.imports.formats.dates import parse_date
+from pergola.imports.formats.dates import SHORT_DATE_PATTERN, parse_date
 from pergola.imports.formats.numbers import parse_amount, parse_count
 from pergola.imports.parsing.dialects import Dialect
 from pergola.imports.schemas import ImportField
@@ -21,6 +21,9 @@ def read_date(record: Record, field: ImportField, dialect: Dialect) -> date | No
     text = record.get_text(field)
     if not text:
         return None
+    if dialect.may_be_year_first and SHORT_DATE_PATTERN.fullmatch(text):
+        problem = "may start or end with the year; write the year with four digits"
+        raise create_cell_error(field, "ambiguous_year", text, problem)
     readings = parse_date(text)
     if dialect.date_order is None and readings.dmy != readings.mdy:
         problem = "may be day-first or month-first; set date_order"

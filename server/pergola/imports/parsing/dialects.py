@@ -12,6 +12,7 @@ from pergola.imports.formats.dates import (
     has_converted_dates,
     infer_order_from_nights,
     infer_order_from_values,
+    may_be_year_first,
 )
 from pergola.imports.formats.numbers import infer_decimal_separator, parse_count
 from pergola.imports.formats.phones import are_international, clean_phone
@@ -38,6 +39,7 @@ class Dialect:
     status_mapping: dict[str, SourceStatus]
     date_order: DateOrder | None
     has_converted_dates: bool
+    may_be_year_first: bool
     decimal_separator: DecimalSeparator | None
     header_currency_marks: list[str]
     phone_country: str | None
@@ -74,6 +76,7 @@ def detect_dialect(
         status_mapping=resolve_statuses(status_words, options.status_mapping),
         date_order=options.date_order or detect_date_order(records),
         has_converted_dates=has_converted_dates(stay_dates),
+        may_be_year_first=may_be_year_first(stay_dates, caller.today),
         decimal_separator=options.decimal_separator
         or infer_decimal_separator(amounts, caller.currency_precision)
         or ("." if source == "pergola" else None),

@@ -13,7 +13,7 @@ from pergola.bookings.schemas import AdultCount, ChildCount, PhoneNumber
 from pergola.errors import FieldError
 from pergola.imports.files.records import Record
 from pergola.imports.formats.currencies import SHARED_SIGNS, normalize_mark
-from pergola.imports.formats.dates import is_swappable
+from pergola.imports.formats.dates import is_swappable, parse_date
 from pergola.imports.formats.numbers import parse_party
 from pergola.imports.formats.phones import clean_phone, parse_phone
 from pergola.imports.formats.statuses import derive_status, parse_channel, parse_status
@@ -136,6 +136,12 @@ class RowParser:
         if not self.record.get_guest_name():
             raise FieldError("guest_name", "missing", "guest_name is required")
 
+    def validate_no_cancellation_date(self) -> None:
+        text = self.record.get_text(ImportField.CANCELLED_ON)
+        if any(parse_date(text)):
+            problem = "contradicts a status that is not cancelled"
+            raise create_cell_error(ImportField.CANCELLED_ON, "status_mismatch", text, problem)
+
     def read_status(self) -> tuple[BookingStatus, CancellationReason | None]:
         status = self.dialect.get_status(self.record)
         if status == "no_show":
@@ -145,6 +151,7 @@ class RowParser:
             problem = "is not a known status; add it to status_mapping"
             raise create_cell_error(ImportField.STATUS, "unknown_status", word, problem)
         if status != BookingStatus.CANCELLED:
+            self.validate_no_cancellation_date()
             return status, None
         if parse_status(self.record.get_text(ImportField.CANCELLATION_REASON)) == "no_show":
             return status, CancellationReason.NO_SHOW
