@@ -24,8 +24,10 @@ export function MetricDelta({ text, accessibilityLabel, direction, isFavorable =
   const changeTone = isFavorable ? 'positive' : 'danger';
   const tone = direction === 'flat' ? 'mutedText' : changeTone;
   return (
-    <View className="flex-row items-center gap-1">
-      <Icon name={DELTA_ICONS[direction]} size={13} tone={tone} />
+    <View className="flex-row items-start gap-1">
+      <View className="h-4 justify-center">
+        <Icon name={DELTA_ICONS[direction]} size={13} tone={tone} />
+      </View>
       <AppText
         aria-label={accessibilityLabel}
         variant="caption"
