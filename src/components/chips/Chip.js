@@ -29,6 +29,7 @@ export function Chip({
   return (
     <Pressable
       role={role}
+      aria-label={label}
       disabled={disabled}
       onPress={onPress}
       className={`min-w-11 max-w-full py-1 active:opacity-70 ${className}`}
