@@ -71,7 +71,7 @@ test('unit list', async ({ openDevice, owner }) => {
   await captureScreen(page, 'block-units');
 });
 
-test('loading, error and empty', async ({ openDevice, owner }) => {
+test('loading and error', async ({ openDevice, owner }) => {
   await owner.addProperty({ unitNames: [] });
   const page = await openDevice(owner);
   const calendarUrl = `${API_URL}/calendar?*`;
@@ -83,8 +83,11 @@ test('loading, error and empty', async ({ openDevice, owner }) => {
   await captureScreen(page, 'timeline-loading');
   await Promise.all(pendingRoutes.map((route) => route.fulfill({ status: 500, json: {} })));
   await captureScreen(page, 'timeline-error');
-  await page.unroute(calendarUrl);
-  await pressButton(page, 'Retry');
+});
+
+test('timeline without units', async ({ openDevice, owner }) => {
+  await owner.addProperty({ unitNames: [] });
+  const page = await openCalendar(openDevice, owner, 'Timeline');
   await expect(page.getByText('No units yet')).toBeVisible();
   await captureScreen(page, 'timeline-empty');
 });

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBooking } from '../../test/factories';
+import { respondWithError } from '../../test/fakeApi';
 import { flushRequests, renderScreen } from '../../test/renderScreen';
 import { Avatar } from '../components/Avatar';
 import { BookingsScreen } from './BookingsScreen';
@@ -25,6 +26,14 @@ test('pull to refresh loads the current bookings', async () => {
   api.routes['GET /bookings'] = buildPage('Kenji Sato');
   await pullToRefresh();
   expect(screen.getByText('Kenji Sato')).toBeOnTheScreen();
+});
+
+test('a failed load recovers with Retry', async () => {
+  const { api } = await renderFeed(respondWithError(500, {}));
+  api.routes['GET /bookings'] = buildPage('Amelia Hart');
+  await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await flushRequests();
+  expect(screen.getByText('Amelia Hart')).toBeOnTheScreen();
 });
 
 test('a refetch renders only the rows that changed', async () => {
