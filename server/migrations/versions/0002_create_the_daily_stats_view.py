@@ -1,6 +1,5 @@
 """Create the daily_stats view."""
 
-import sqlalchemy as sa
 from alembic import op
 
 revision = "0002"
@@ -11,6 +10,7 @@ INSERT INTO calendar_dates
 SELECT date '2000-01-01' + generate_series(0, date '2099-12-31' - date '2000-01-01')
 """
 
+# At most one part of each group has amounts, and max is cheaper than sum on numeric values.
 CREATE_VIEW = """
 CREATE VIEW daily_stats AS
 SELECT
@@ -18,8 +18,9 @@ SELECT
     date,
     sum(units_in_service - nights_blocked)::integer AS units_available,
     sum(nights_sold)::integer AS nights_sold,
-    sum(room_revenue) AS room_revenue,
-    sum(nights_blocked)::integer AS nights_blocked
+    coalesce(max(room_revenue), 0) AS room_revenue,
+    sum(nights_blocked)::integer AS nights_blocked,
+    coalesce(max(gbv), 0) AS gbv
 FROM (
     SELECT
         property_id,
@@ -27,10 +28,11 @@ FROM (
         0 AS units_in_service,
         nights_blocked,
         direct_nights + operator_nights + other_nights AS nights_sold,
-        direct_revenue + operator_revenue + other_revenue AS room_revenue
+        direct_revenue + operator_revenue + other_revenue AS room_revenue,
+        gbv
     FROM property_daily_totals
     UNION ALL
-    SELECT periods.property_id, calendar_dates.date, periods.unit_count, 0, 0, 0::numeric
+    SELECT property_id, calendar_dates.date, unit_count, 0, 0, NULL::numeric, NULL::numeric
     FROM (
         SELECT property_id, start_date, end_date, count(*)::integer AS unit_count
         FROM unit_service_periods
@@ -44,11 +46,6 @@ GROUP BY property_id, date
 
 
 def upgrade() -> None:
-    op.create_table(
-        "calendar_dates",
-        sa.Column("date", sa.Date(), nullable=False),
-        sa.PrimaryKeyConstraint("date", name=op.f("calendar_dates_pkey")),
-    )
     op.execute(FILL_CALENDAR_DATES)
     op.execute("ANALYZE calendar_dates")
     op.execute(CREATE_VIEW)

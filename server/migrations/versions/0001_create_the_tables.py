@@ -1,4 +1,4 @@
-"""Create the core tables."""
+"""Create the tables."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -9,6 +9,13 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
+    op.create_table(
+        "calendar_dates",
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("date", name=op.f("calendar_dates_pkey")),
+    )
     op.create_table(
         "organisations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -17,6 +24,35 @@ def upgrade() -> None:
         sa.Column("timezone", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("organisations_pkey")),
+    )
+    op.create_table(
+        "rate_limit_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("rate_limit_events_pkey")),
+    )
+    op.create_index(
+        op.f("rate_limit_events_key_expires_at_idx"),
+        "rate_limit_events",
+        ["key", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_in_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("redirect_uri", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("email_code_hash", sa.Text(), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("authorization_code_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("sign_in_requests_pkey")),
+        sa.UniqueConstraint(
+            "authorization_code_hash", name=op.f("sign_in_requests_authorization_code_hash_key")
+        ),
     )
     op.create_table(
         "users",
@@ -69,6 +105,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("properties_org_id_idx"), "properties", ["org_id"], unique=False)
     op.create_table(
+        "token_families",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_subject", sa.Text(), nullable=False),
+        sa.Column("latest_generation", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_subject"],
+            ["users.subject"],
+            name=op.f("token_families_user_subject_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("token_families_pkey")),
+    )
+    op.create_index(
+        op.f("token_families_user_subject_idx"), "token_families", ["user_subject"], unique=False
+    )
+    op.create_table(
         "property_daily_totals",
         sa.Column("property_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -79,6 +131,7 @@ def upgrade() -> None:
         sa.Column("direct_revenue", sa.Numeric(), nullable=False),
         sa.Column("operator_revenue", sa.Numeric(), nullable=False),
         sa.Column("other_revenue", sa.Numeric(), nullable=False),
+        sa.Column("gbv", sa.Numeric(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["property_id"],
             ["properties.id"],
@@ -86,6 +139,26 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("property_id", "date", name=op.f("property_daily_totals_pkey")),
+    )
+    op.create_table(
+        "refresh_tokens",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["family_id"],
+            ["token_families.id"],
+            name=op.f("refresh_tokens_family_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("refresh_tokens_pkey")),
+    )
+    op.create_index(
+        op.f("refresh_tokens_expires_at_idx"), "refresh_tokens", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("refresh_tokens_family_id_idx"), "refresh_tokens", ["family_id"], unique=False
     )
     op.create_table(
         "units",
@@ -178,6 +251,8 @@ def upgrade() -> None:
         ),
         sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("checked_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("undoable_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -197,9 +272,31 @@ def upgrade() -> None:
         sa.UniqueConstraint("org_id", "reference", name=op.f("bookings_org_id_reference_key")),
     )
     op.create_index(
+        "bookings_analytics_idx",
+        "bookings",
+        ["property_id", "check_in", "check_out"],
+        unique=False,
+        postgresql_include=["status", "room_revenue", "booked_on", "cancelled_on"],
+    )
+    op.create_index(
         op.f("bookings_org_id_check_in_id_idx"),
         "bookings",
         ["org_id", "check_in", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("bookings_org_id_search_text_idx"),
+        "bookings",
+        ["org_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 128},
+    )
+    op.create_index(
+        op.f("bookings_org_id_status_check_in_id_check_out_idx"),
+        "bookings",
+        ["org_id", "status", "check_in", "id", "check_out"],
         unique=False,
     )
     op.create_index(
@@ -308,6 +405,7 @@ def upgrade() -> None:
             "sold_channel", sa.Enum("direct", "operator", "other", name="channel"), nullable=True
         ),
         sa.Column("room_revenue", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("gbv", sa.Numeric(precision=15, scale=3), server_default="0", nullable=False),
         sa.CheckConstraint(
             "num_nonnulls(booking_id, block_id) = 1", name=op.f("unit_nights_one_holder_check")
         ),
@@ -345,3 +443,6 @@ def upgrade() -> None:
         ["property_id", "date"],
         unique=False,
     )
+    # With the default of 100 samples, a rare term that matches one of them counts as 1% of the
+    # table, and the planner then reads bookings in date order instead of using the trigram index.
+    op.execute("ALTER TABLE bookings ALTER COLUMN search_text SET STATISTICS 1000")
