@@ -20,7 +20,7 @@ export function splitPhone(e164) {
   return { region: phoneNumber.country, nationalNumber: phoneNumber.formatNational() };
 }
 
-export function getDeviceRegion() {
+function getDeviceRegion() {
   const [{ regionCode }] = getLocales();
   return regionCode && isSupportedCountry(regionCode) ? regionCode : FALLBACK_REGION;
 }

@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
 /** A title between two arrows. An arrow without a handler is disabled. */
-export function PeriodNavigator({ title, previousLabel, nextLabel, onPrevious, onNext, className = '' }) {
+function PeriodNavigator({ title, previousLabel, nextLabel, onPrevious, onNext, className = '' }) {
   return (
     <View className={`flex-row items-center ${className}`}>
       <IconButton

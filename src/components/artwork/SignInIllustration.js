@@ -7,29 +7,18 @@ const RAFTER_POSITIONS = [22, 63, 104, 145, 186, 227, 268];
 const ARCH_POSITIONS = [38, 120, 202];
 
 /** The building, 302 wide and 200 high. */
-function Building({ roofColor }) {
+function Building() {
   return (
     <>
       <Rect x={18} y={28} width={266} height={172} fill={colors.surface} />
       {RAFTER_POSITIONS.map((x) => (
-        <Rect key={x} x={x} width={12} height={20} rx={3} fill={roofColor} />
+        <Rect key={x} x={x} width={12} height={20} rx={3} fill={colors.brand} />
       ))}
-      <Rect y={16} width={302} height={14} rx={4} fill={roofColor} />
+      <Rect y={16} width={302} height={14} rx={4} fill={colors.brand} />
       {ARCH_POSITIONS.map((x) => (
         <Path key={x} d={`M${x} 200V102a31 31 0 0 1 62 0V200Z`} fill={colors.action} />
       ))}
     </>
-  );
-}
-
-export function ArchesMark({ size = 64 }) {
-  return (
-    <Svg width={size} height={size} viewBox="0 0 420 420">
-      <Rect width={420} height={420} rx={96} fill={colors.brand} />
-      <G transform="translate(59 105)">
-        <Building roofColor={colors.illustrationSky} />
-      </G>
-    </Svg>
   );
 }
 
@@ -45,7 +34,7 @@ export function SignInIllustration({ className = '' }) {
             fill={colors.illustrationHill}
           />
           <G transform="translate(44 184)">
-            <Building roofColor={colors.brand} />
+            <Building />
           </G>
           <Rect x={-600} y={384} width={1590} height={57} fill={colors.brand} />
         </Svg>
