@@ -12,7 +12,9 @@ export function formatFieldValue(field, value, organisation) {
   switch (field) {
     case 'room_revenue':
     case 'nightly_rate':
-      return formatMoney(value, organisation, { showDecimals: Number(value) < MIN_AMOUNT_WITHOUT_ZERO_DECIMALS });
+      return formatMoney(value, organisation, {
+        showDecimals: Number(value) < MIN_AMOUNT_WITHOUT_ZERO_DECIMALS,
+      });
     case 'check_in':
     case 'check_out':
     case 'booked_on':
