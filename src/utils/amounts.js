@@ -48,6 +48,8 @@ export function parseAmount(text, precision, separators = getNumberSeparators())
   const integerDigits = integerText.replace(/[.,]/g, '') || '0';
   if (integerDigits.length > MAX_INTEGER_DIGIT_COUNT) return null;
   if (/[1-9]/.test(fractionDigits.slice(precision))) return null;
+  // "750.000" may be digit grouping, so dropping its excess zeros could divide the amount by 1000.
+  if (fractionDigits.length > precision && GROUPED_INTEGER_PATTERN.test(compactText)) return null;
   return fromMinorUnits(toMinorUnits(`${integerDigits}.${fractionDigits}`, precision), precision);
 }
 

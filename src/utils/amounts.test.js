@@ -40,6 +40,15 @@ describe('parseAmount', () => {
     expect(parseAmount('100.5', 0, ENGLISH)).toBeNull();
   });
 
+  test.each([
+    ['750.000', 2, ENGLISH],
+    ['1.500', 2, ENGLISH],
+    ['25.000', 0, ENGLISH],
+    ['750,000', 2, GERMAN],
+  ])('refuses %s, grouped with the decimal separator, at precision %i', (text, precision, separators) => {
+    expect(parseAmount(text, precision, separators)).toBeNull();
+  });
+
   test('keeps three decimals for a currency that has them', () => {
     expect(parseAmount('125.125', 3, ENGLISH)).toBe('125.125');
   });
