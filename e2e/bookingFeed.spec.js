@@ -133,6 +133,14 @@ test('a long feed scrolls to its end with few rows mounted', async ({ addStay, o
   expect(await getGuestRows(page).count()).toBeLessThan(80);
 });
 
+test('the date of the top row stays pinned while its header scrolls away', async ({ addStay, openFeed }) => {
+  for (let day = 0; day < 10; day++) await addStay({ from: day, to: day + 1 });
+  const page = await openFeed();
+  await expect(getGuestRows(page).first()).toBeVisible();
+  await page.getByTestId('booking-feed').evaluate((list) => list.scrollBy({ top: 200 }));
+  await expect(page.getByTestId('pinned-date')).toHaveText(/^Tomorrow · /);
+});
+
 test('a row changed while far above the viewport is current on return', async ({
   owner,
   addStay,

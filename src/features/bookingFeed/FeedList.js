@@ -1,6 +1,6 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
+import { SectionList, View } from 'react-native';
 
 import {
   LIST_CONTENT_STYLE_WITH_FLOATING_BUTTON,
@@ -19,7 +19,7 @@ import { useIsOffline } from '../connectivity/connectivityHooks';
 import { useToday } from '../session/sessionHooks';
 import { useFeedPaging } from './useFeedPaging';
 
-// Rows and headers carry their own spacing, so that a sticky header covers the full width.
+// Rows and headers carry their own spacing, so that the pinned header covers the full width.
 const CONTENT_STYLE = { flexGrow: 1, paddingBottom: LIST_CONTENT_STYLE_WITH_FLOATING_BUTTON.paddingBottom };
 const RELATIVE_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
@@ -51,8 +51,14 @@ export function NextPageStatus({ query }) {
   );
 }
 
+/**
+ * The top row's date is pinned over the list. A sticky cell would do the same, but not every ScrollView
+ * reports its true offset, and the list then mounts every row.
+ */
 export function FeedList({ query, emptyState }) {
-  const pagingProps = useFeedPaging(query);
+  const { sections, onViewableItemsChanged } = useFeedPaging(query);
+  const [topDate, setTopDate] = useState();
+  const [isScrolled, setIsScrolled] = useState(false);
   const refreshProps = usePullToRefresh(query.refetch);
   const openBooking = useOpenBooking();
   const renderItem = useCallback(
@@ -60,21 +66,35 @@ export function FeedList({ query, emptyState }) {
     [openBooking],
   );
 
+  function handleViewableItemsChanged(event) {
+    setTopDate(event.viewableItems[0]?.section.key);
+    onViewableItemsChanged(event);
+  }
+
   return (
-    <SectionList
-      testID="booking-feed"
-      renderItem={renderItem}
-      renderSectionHeader={renderSectionHeader}
-      stickySectionHeadersEnabled
-      initialNumToRender={20}
-      windowSize={LIST_WINDOW_SIZE}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={CONTENT_STYLE}
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={<NextPageStatus query={query} />}
-      {...pagingProps}
-      {...refreshProps}
-    />
+    <View className="flex-1">
+      <SectionList
+        testID="booking-feed"
+        renderItem={renderItem}
+        renderSectionHeader={renderSectionHeader}
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        onViewableItemsChanged={handleViewableItemsChanged}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        initialNumToRender={20}
+        windowSize={LIST_WINDOW_SIZE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={CONTENT_STYLE}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={<NextPageStatus query={query} />}
+        {...refreshProps}
+      />
+      {isScrolled && topDate ? (
+        <View aria-hidden testID="pinned-date" className="absolute inset-x-0 top-0">
+          <DateHeader date={topDate} />
+        </View>
+      ) : null}
+    </View>
   );
 }
